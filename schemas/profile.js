@@ -1,0 +1,22 @@
+import { LANGUAGES, THEMES, VOLUME_UNITS } from '@/constants/profile';
+import {
+	flag,
+	NAME_LIMIT,
+	oneOf,
+	optional,
+	optionalText,
+	record,
+	time,
+	wholeNumber,
+} from './fields';
+
+export const profileSchema = record({
+	displayName: optionalText(NAME_LIMIT),
+	locale: oneOf(Object.keys(LANGUAGES)),
+	theme: oneOf(THEMES),
+	unitVolume: oneOf(VOLUME_UNITS),
+	hydrationGoalMl: wholeNumber(1, 20_000),
+	appLock: flag,
+	journalReminderTime: optional(time),
+	namesInReminders: optional(flag),
+});

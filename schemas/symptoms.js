@@ -1,0 +1,46 @@
+import {
+	day,
+	flag,
+	id,
+	instant,
+	listOf,
+	oneOf,
+	optional,
+	optionalText,
+	record,
+	requiredText,
+	wholeNumber,
+} from './fields';
+
+export const severity = wholeNumber(0, 10);
+
+export const symptomTypeSchema = record({
+	name: requiredText(),
+	archived: flag,
+	/** The suggestion it came from. Until it is renamed, its name follows the app's language. */
+	starter: optional(id),
+});
+
+export const triggerSchema = record({
+	name: requiredText(),
+	archived: optional(flag),
+	starter: optional(id),
+});
+
+export const symptomLogSchema = record({
+	symptomTypeId: id,
+	severity,
+	startedAt: instant,
+	day: optional(day),
+	/** The last day that it covers, when that is not `day`. While ongoing, the last one confirmed. */
+	lastDay: optional(day),
+	ongoing: optional(flag),
+	durationMin: optional(wholeNumber(0, 60 * 24 * 366 * 100)),
+	triggerIds: listOf(id),
+	side: optional(oneOf(['left', 'right', 'both'])),
+	course: optional(oneOf(['new', 'worse', 'usual'])),
+	note: optionalText(),
+});
+
+/** "No symptoms today". */
+export const clearDaySchema = record({ day, triggerIds: listOf(id) });

@@ -1,0 +1,21 @@
+// Only what is listed here reaches the bundle; `import * from 'zod/mini'` would bring all of it.
+export {
+	array,
+	boolean,
+	enum,
+	int,
+	maximum,
+	maxLength,
+	minimum,
+	minLength,
+	nullish,
+	number,
+	object,
+	pipe,
+	refine,
+	regex,
+	string,
+	superRefine,
+	transform,
+	trim,
+} from 'zod/mini';
