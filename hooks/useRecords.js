@@ -1,0 +1,49 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { COMMON_SHELF, recordsInRange, shelvesInRange } from '@/lib/shelves';
+import { readRecords, useData } from '@/store/data';
+
+/**
+ * The records that touch `{ from, to }` (days, inclusive, either optional), unsorted.
+ * Null while they load, which is never the case for what is read at launch.
+ */
+export function useRecords(collection, { from, to } = {}) {
+	const shelves = useData(
+		useShallow(({ shelves: { [collection]: all } }) =>
+			shelvesInRange(Object.keys(all), { from, to }).map((shelf) => all[shelf]),
+		),
+	);
+	const isLoading = shelves.includes(null);
+	useEffect(() => {
+		if (isLoading) readRecords(collection, { from, to });
+	}, [collection, from, to, isLoading]);
+
+	return useMemo(
+		() => (isLoading ? null : recordsInRange(collection, [].concat(...shelves), { from, to })),
+		[collection, from, to, isLoading, shelves],
+	);
+}
+
+/**
+ * The latest months of a growing collection, for a list that reaches further back as it scrolls.
+ * `records` is unsorted, and null only until the first months are loaded.
+ */
+export function useHistory(collection, { to, monthsAtOnce = 2 } = {}) {
+	const [monthCount, setMonthCount] = useState(monthsAtOnce);
+	const from = useData(({ shelves }) => {
+		const stored = Object.keys(shelves[collection]).filter((shelf) => shelf !== COMMON_SHELF);
+		const months = shelvesInRange(stored, { to });
+		return months.length > monthCount ? `${months[months.length - monthCount]}-01` : undefined;
+	});
+	const loaded = useRecords(collection, { from, to });
+	const [shown, setShown] = useState(loaded);
+	if (loaded && loaded !== shown) setShown(loaded);
+
+	return {
+		records: loaded ?? shown,
+		isComplete: loaded !== null && from === undefined,
+		// Doubling reaches the oldest of decades in a few steps.
+		loadOlder: () => loaded && from && setMonthCount(monthCount * 2),
+	};
+}
