@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
+
+import { Layer } from '@/components/ui/layer';
+import { PALETTES } from '@/constants/palette';
+import { SchemeContext } from '@/hooks/useColors';
+import { useProfile } from '@/hooks/useProfile';
+import { dressWindow } from '@/services/windowChrome';
+import { useLanguage } from '@/store/language';
+import { useOverlays } from '@/store/overlays';
+import { startApp } from '@/store/startup';
+
+/** Starts the app and gives its children the theme. They show once the language has loaded. */
+export function AppShell({ children }) {
+	const { theme } = useProfile();
+	const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+	const scheme = theme === 'system' ? systemScheme : theme;
+	const language = useLanguage((state) => state.language);
+	const isCovered = useOverlays(({ openSheets }) => openSheets > 0);
+
+	useEffect(() => startApp(), []);
+	useEffect(() => {
+		dressWindow({ theme, language, background: PALETTES[scheme].background });
+	}, [theme, scheme, language]);
+
+	return (
+		<SchemeContext value={scheme}>
+			<StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+			{/* A phone hides what is behind a sheet from the screen reader by itself. */}
+			<View className="flex-1" aria-hidden={Platform.OS === 'web' && isCovered}>
+				<Layer isTopmost={!isCovered}>{language && children}</Layer>
+			</View>
+		</SchemeContext>
+	);
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AddButton } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { lazyComponent } from '@/components/ui/lazy';
+import { Row } from '@/components/ui/row';
+
+const SHEETS = {
+	journal: {
+		icon: 'edit-3',
+		Sheet: lazyComponent(() => import('@/components/journal/EntrySheet')),
+	},
+	symptom: {
+		icon: 'activity',
+		Sheet: lazyComponent(() => import('@/components/symptoms/SymptomLogSheet')),
+	},
+	episode: {
+		icon: 'flag',
+		Sheet: lazyComponent(() => import('@/components/episodes/EpisodeSheet')),
+	},
+};
+
+/** The menu is not a sheet, since iOS cannot close one and open the next at the same moment. */
+export function QuickAdd() {
+	const { t } = useTranslation();
+	const [shown, show] = useState(null);
+	const isOpen = shown === 'menu';
+	const ChosenSheet = SHEETS[shown]?.Sheet;
+	const close = () => show(null);
+	return (
+		<>
+			{isOpen && (
+				<View
+					className="absolute inset-0 justify-end bg-scrim p-4 pb-20"
+					onStartShouldSetResponder={() => true}
+					onResponderRelease={close}
+				>
+					<ScrollView className="grow-0">
+						<RowGroup>
+							{Object.entries(SHEETS).map(([kind, { icon }]) => (
+								<Row
+									key={kind}
+									icon={icon}
+									title={t(`today.add.${kind}`)}
+									onPress={() => show(kind)}
+								/>
+							))}
+							<Row
+								icon="target"
+								title={t('today.add.steadiness')}
+								href="/steadiness"
+								onPress={close}
+							/>
+						</RowGroup>
+					</ScrollView>
+				</View>
+			)}
+			<AddButton
+				icon={isOpen ? 'x' : 'plus'}
+				label={t('today.quickAdd')}
+				aria-expanded={isOpen}
+				onPress={() => show(isOpen ? null : 'menu')}
+			/>
+			{ChosenSheet && <ChosenSheet onClose={close} />}
+		</>
+	);
+}

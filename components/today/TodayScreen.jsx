@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { BackupPrompt } from '@/components/backup/BackupPrompt';
+import { NextAppointmentCard } from '@/components/care/NextAppointmentCard';
+import { DosePrompts } from '@/components/doses/DosePrompts';
+import { DosesCard } from '@/components/doses/DosesCard';
+import { HabitsCard } from '@/components/habits/HabitsCard';
+import { CheckInCard } from '@/components/journal/CheckInCard';
+import { ReminderPrompts } from '@/components/reminders/ReminderPrompts';
+import { SymptomsCard } from '@/components/symptoms/SymptomsCard';
+import { Screen, ScreenScroll } from '@/components/ui/screen';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useProfile } from '@/hooks/useProfile';
+import { capitalised } from '@/lib/format';
+import { QuickAdd } from './QuickAdd';
+
+export function TodayScreen() {
+	const { t } = useTranslation();
+	const { displayName } = useProfile();
+	const date = capitalised(useFormat().longDay(useToday()));
+	return (
+		<Screen
+			isTab
+			title={t('common.tabs.today')}
+			subtitle={displayName ? t('today.greeting', { name: displayName, date }) : date}
+		>
+			<ScreenScroll>
+				{/* Each prompt shows its children only when it has nothing to say, so there is one at most. */}
+				<DosePrompts>
+					<ReminderPrompts>
+						<BackupPrompt />
+					</ReminderPrompts>
+				</DosePrompts>
+				<DosesCard />
+				<CheckInCard />
+				<SymptomsCard />
+				<HabitsCard />
+				<NextAppointmentCard />
+			</ScreenScroll>
+			<QuickAdd />
+		</Screen>
+	);
+}

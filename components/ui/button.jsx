@@ -1,0 +1,63 @@
+import { cva } from 'class-variance-authority';
+
+import { cn } from '@/lib/cn';
+import { Icon } from './icon';
+import { Tap } from './tap';
+import { Text } from './text';
+
+const buttonClasses = cva(
+	'max-w-full flex-row items-center justify-center gap-2 rounded-lg px-4 py-2',
+	{
+		variants: {
+			variant: {
+				primary: 'bg-primary',
+				secondary: 'bg-wash',
+				outline: 'border border-outline bg-card',
+				plain: 'px-2',
+				danger: 'bg-card',
+				destructive: 'bg-destructive',
+			},
+			// Daily actions are taller.
+			large: { true: 'min-h-14' },
+		},
+	},
+);
+
+const TONES = { primary: 'on-primary', danger: 'destructive', destructive: 'on-destructive' };
+
+export function Button({ label, icon, variant = 'primary', large, className, ...props }) {
+	const tone = TONES[variant] ?? 'tint';
+	return (
+		<Tap aria-label={label} className={cn(buttonClasses({ variant, large }), className)} {...props}>
+			{icon && <Icon name={icon} tone={tone} size={20} />}
+			<Text variant="strong" tone={tone} className="shrink text-center">
+				{label}
+			</Text>
+		</Tap>
+	);
+}
+
+export function IconButton({ label, icon, tone, className, disabled, ...props }) {
+	return (
+		<Tap
+			aria-label={label}
+			disabled={disabled}
+			className={cn('items-center justify-center rounded-full', className)}
+			{...props}
+		>
+			<Icon name={icon} tone={disabled ? 'separator' : tone} size={24} />
+		</Tap>
+	);
+}
+
+/** The round button that floats over a screen's bottom corner. */
+export function AddButton({ icon = 'plus', ...props }) {
+	return (
+		<IconButton
+			icon={icon}
+			tone="on-primary"
+			className="absolute bottom-4 right-4 h-14 w-14 bg-primary"
+			{...props}
+		/>
+	);
+}

@@ -1,0 +1,76 @@
+import { use, useEffect, useRef } from 'react';
+import { FormProvider, useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { readProblem } from '@/schemas/problem';
+import { confirm } from '@/store/overlays';
+import { Button } from './button';
+import { RevealContext, Sheet } from './sheet';
+
+/**
+ * A sheet around a `useSchemaForm`. It closes once `onSave(values)` or `onDelete()` resolves, unless
+ * with false. A failure keeps it open with what was typed. Closing a changed form asks first.
+ */
+export function FormSheet({ title, form, onSave, onDelete, deleteLabel, onClose, children }) {
+	const { t } = useTranslation();
+	const { isDirty } = useFormState({ control: form.control });
+
+	async function closeAfter(action) {
+		const isDone = (await action) !== false;
+		if (isDone) onClose();
+		return isDone;
+	}
+
+	async function save() {
+		let saving = false;
+		await form.handleSubmit((values) => void (saving = onSave(values)))();
+		return closeAfter(saving);
+	}
+
+	function close() {
+		if (!isDirty) return onClose();
+		confirm({
+			title: t('common.discardTitle'),
+			message: t('common.discardMessage'),
+			confirmLabel: t('common.discard'),
+			cancelLabel: t('common.keepEditing'),
+			destructive: true,
+		}).then((isConfirmed) => isConfirmed && onClose());
+	}
+
+	return (
+		<Sheet title={title} onClose={close} onSave={save}>
+			<FormProvider {...form}>{children}</FormProvider>
+			{onDelete && (
+				<Button
+					variant="danger"
+					icon="trash-2"
+					label={deleteLabel ?? t('common.delete')}
+					onPress={() => closeAfter(onDelete())}
+				/>
+			)}
+		</Sheet>
+	);
+}
+
+/** Ties an input (`value`, `onChange`, `error`) to the form's field `name`. Empty is null or ''. */
+export function Bound({ name, input: Input, ...props }) {
+	const { t } = useTranslation();
+	const { field, fieldState } = useController({ name });
+	const { ref: register, value, onChange } = field;
+	const reveal = use(RevealContext);
+	const frame = useRef(null);
+	// The form "focuses" its first error, which here means scrolling to it.
+	useEffect(() => {
+		register({ focus: () => reveal(frame.current) });
+	}, [register, reveal]);
+
+	const problem = fieldState.error?.root ?? fieldState.error;
+	const error = problem && t(...readProblem(problem.message ?? problem.find?.(Boolean)?.message));
+	return (
+		<View ref={frame} collapsable={false}>
+			<Input value={value} onChange={onChange} error={error} {...props} />
+		</View>
+	);
+}

@@ -1,0 +1,39 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { vars } from 'nativewind';
+import { use, useId, useState } from 'react';
+import { View } from 'react-native';
+
+import { PALETTES } from '@/constants/palette';
+import { SchemeContext } from '@/hooks/useColors';
+import { useOverlays } from '@/store/overlays';
+import { lazyComponent } from './lazy';
+import { noteTouch } from './message-bar';
+
+const ConfirmDialog = lazyComponent(() => import('./confirm-dialog'));
+
+const variablesOf = (palette) =>
+	vars(
+		Object.fromEntries(Object.entries(palette).map(([token, colour]) => [`--${token}`, colour])),
+	);
+const VARIABLES = { light: variablesOf(PALETTES.light), dark: variablesOf(PALETTES.dark) };
+
+/** The base of each window, the app's or a sheet's: it sets the colours and hosts confirmations. */
+export function Layer({ isTopmost, children }) {
+	const hostName = useId();
+	const [container, setContainer] = useState(null);
+	const question = useOverlays((overlays) => overlays.question);
+	return (
+		<View
+			ref={setContainer}
+			style={VARIABLES[use(SchemeContext)]}
+			className="flex-1 bg-background"
+			onTouchStart={noteTouch}
+		>
+			<View className="w-full max-w-[600px] flex-1 self-center">{children}</View>
+			{isTopmost && question && (
+				<ConfirmDialog question={question} hostName={hostName} container={container} />
+			)}
+			<PortalHost name={hostName} />
+		</View>
+	);
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import { Pressable } from 'react-native';
+
+import { cn } from '@/lib/cn';
+import { showFailure } from '@/store/messages';
+
+const DOUBLE_TAP_MS = 600;
+
+/**
+ * Every control is one of these. With `href` it is a link. When `onPress` returns a promise, a
+ * second tap is ignored until it settles and a tremor's double tap is over, and a failure is shown.
+ * Resolving with false says that nothing was done, so the next tap counts at once.
+ */
+export function Tap({ href, onPress, role = href ? 'link' : 'button', className, ...props }) {
+	const guard = useRef({ isBusy: false, pressedAt: 0 });
+
+	function press(event) {
+		if (href) {
+			event?.preventDefault();
+			onPress?.();
+			router.navigate(href);
+			return;
+		}
+		const pressedAt = Date.now();
+		if (guard.current.isBusy || Math.abs(pressedAt - guard.current.pressedAt) < DOUBLE_TAP_MS)
+			return;
+		const result = onPress();
+		if (!result?.then) return;
+		guard.current = { isBusy: true, pressedAt };
+		result.then(
+			(outcome) =>
+				(guard.current = { isBusy: false, pressedAt: outcome === false ? 0 : pressedAt }),
+			(error) => {
+				guard.current = { isBusy: false, pressedAt: 0 };
+				showFailure(error);
+			},
+		);
+	}
+
+	return (
+		<Pressable
+			role={role}
+			href={href}
+			onPress={press}
+			className={cn('min-h-12 min-w-12 active:opacity-60', className)}
+			{...props}
+		/>
+	);
+}

@@ -1,0 +1,3 @@
+import { useLanguage } from '@/store/language';
+
+export const useFormat = () => useLanguage((state) => state.format);

@@ -1,0 +1,2 @@
+import './store/reminderHandlers';
+import 'expo-router/entry';

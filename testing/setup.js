@@ -1,0 +1,18 @@
+import { disk } from './asyncStorage';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./asyncStorage'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => ({
+	getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
+	getCalendars: () => [
+		{
+			uses24hourClock: true,
+			firstWeekday: 2,
+			timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+		},
+	],
+}));
+
+beforeEach(() => disk.reset());
+afterEach(() => global.setTimeZone());
