@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@/constants/collections';
 import { PROFILE_DEFAULTS } from '@/constants/profile';
 import { closeData, openData, transact } from '@/store/data';
 
@@ -7,7 +8,8 @@ export async function seedRecords(records = {}, profile = {}) {
 	await openData();
 	await transact(({ put }) => {
 		put('profile', { id: 'profile', locale: 'en', ...PROFILE_DEFAULTS, ...profile });
-		for (const [collection, list] of Object.entries(records))
-			list.forEach((record) => put(collection, record));
+		for (const collection of Object.keys(COLLECTIONS).filter((name) => name !== 'profile')) {
+			records[collection]?.forEach((record) => put(collection, record));
+		}
 	});
 }
