@@ -14,15 +14,18 @@ import {
 
 export const severity = wholeNumber(0, 10);
 
+/** The name of a symptom type or a trigger. */
+export const listName = requiredText();
+
 export const symptomTypeSchema = record({
-	name: requiredText(),
+	name: listName,
 	archived: flag,
 	/** The suggestion it came from. Until it is renamed, its name follows the app's language. */
 	starter: optional(id),
 });
 
 export const triggerSchema = record({
-	name: requiredText(),
+	name: listName,
 	archived: optional(flag),
 	starter: optional(id),
 });
