@@ -1,6 +1,8 @@
 import { disk } from './asyncStorage';
+import { notifications } from './reminders';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./asyncStorage'));
+jest.mock('@/services/reminders', () => require('./reminders'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({
@@ -15,4 +17,5 @@ jest.mock('expo-localization', () => ({
 }));
 
 beforeEach(() => disk.reset());
+beforeEach(() => notifications.reset());
 afterEach(() => global.setTimeZone());
