@@ -4,6 +4,7 @@ import { readClock, startClock } from './clock';
 import { openData, useData } from './data';
 import { applyLanguage } from './language';
 import { selectProfile } from './profile';
+import { followDeviceZone } from './travel';
 
 function followProfileLanguage() {
 	const languageOf = (state) =>
@@ -18,7 +19,12 @@ function followProfileLanguage() {
 
 /** Opens the records and keeps the clock and language current. Returns the function that stops it. */
 export function startApp() {
-	const stops = [startClock(), onForeground(readClock), followProfileLanguage()];
+	const stops = [
+		startClock(),
+		onForeground(readClock),
+		followProfileLanguage(),
+		followDeviceZone(),
+	];
 	openData();
 	return () => stops.forEach((stop) => stop());
 }

@@ -16,6 +16,8 @@ jest.mock('expo-localization', () => ({
 	],
 }));
 
+globalThis.expo.reloadAppAsync = async () => {};
+
 beforeEach(() => disk.reset());
 beforeEach(() => notifications.reset());
 afterEach(() => global.setTimeZone());
