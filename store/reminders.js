@@ -13,7 +13,7 @@ import { onCommit, transact, useData } from './data';
 import { getWording, useLanguage } from './language';
 import { useOverlays } from './overlays';
 import { getDevice, getProfile } from './profile';
-import { readPermission, usePermission } from './reminderPermission';
+import { followPermission, readPermission, usePermission } from './reminderPermission';
 
 // Long enough for a tap to paint first, and for a burst of changes to be armed once.
 const ARM_AFTER_MS = 250;
@@ -115,13 +115,13 @@ export function keepRemindersArmed() {
 
 	armedAs.clear();
 	labelledIn = null;
-	readPermission().catch(armSoon);
 	armSoon();
 	showDestination(useReminders.getState());
 	const stops = [
 		onCommit((changed) => changed.some((name) => SOURCES.includes(name)) && armSoon()),
 		useLanguage.subscribe(armSoon),
 		usePermission.subscribe(({ status }, before) => status !== before.status && armSoon()),
+		followPermission(),
 		onForeground(armSoon),
 		onLeavingForeground(armIfWaiting),
 		useReminders.subscribe(showDestination),

@@ -15,6 +15,8 @@ const reminder = (kind, subject, fireAt, details) => ({
 	...details,
 });
 
+export const isReminded = ({ active, remindersOn }) => active && remindersOn;
+
 export const isUnanswered = ({ status }) => status === 'pending' || status === 'missed';
 
 /** Those of `snoozes` (a dose's `scheduledAt` → when to remind again) that still matter. */
@@ -29,7 +31,7 @@ export const firstRemindedDay = (snoozes, now) =>
 
 /** One for each time at which doses are waiting, whatever their medicines. */
 export function doseReminders({ medicines, doses, snoozes }, now) {
-	const reminded = indexById(medicines.filter(({ active, remindersOn }) => active && remindersOn));
+	const reminded = indexById(medicines.filter(isReminded));
 	const snoozedUntil = currentSnoozes(snoozes, now);
 	const waiting = doses.filter(
 		(dose) =>
