@@ -1,0 +1,70 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayCare } from '@/components/care/DayCare';
+import { DayDoses } from '@/components/doses/DayDoses';
+import { DaySymptoms } from '@/components/symptoms/DaySymptoms';
+import { AddButton } from '@/components/ui/button';
+import { Loading } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { Screen, ScreenScroll } from '@/components/ui/screen';
+import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+import { dayOf, localDate, shiftDay, weekdayOf } from '@/lib/days';
+import { capitalised } from '@/lib/format';
+import { oldestFirst } from '@/lib/journal/entries';
+import { announce } from '@/services/screenReader';
+import { DayEntry } from './DayEntry';
+import { DraftRows } from './DraftRows';
+import { LazyEntrySheet } from './LazyEntrySheet';
+
+function DayPage({ day }) {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const today = useToday();
+	const entries = useRecords('journalEntries', { from: day, to: day });
+	const [editing, edit] = useState(null);
+
+	function step(count) {
+		const next = shiftDay(day, count);
+		router.setParams({ day: next });
+		announce(format.fullDay(next));
+	}
+
+	return (
+		<Screen title={format.day(day)}>
+			<Stepper
+				previousLabel={t('common.previousDay')}
+				nextLabel={t('common.nextDay')}
+				hasNext={day < today}
+				onStep={step}
+			>
+				<Text variant="strong">{capitalised(format.weekday(weekdayOf(day)))}</Text>
+			</Stepper>
+			<ScreenScroll key={day}>
+				<DraftRows day={day} onEdit={edit} />
+				{!entries && <Loading />}
+				{entries?.length === 0 && <Notice icon="book-open" text={t('journal.day.empty')} />}
+				{oldestFirst(entries ?? []).map((entry) => (
+					<DayEntry key={entry.id} entry={entry} onEdit={edit} />
+				))}
+				<DayDoses day={day} />
+				<DaySymptoms day={day} />
+				<DayCare day={day} />
+			</ScreenScroll>
+			{day <= today && <AddButton label={t('journal.day.add')} onPress={() => edit({ day })} />}
+			{editing && <LazyEntrySheet {...editing} onClose={() => edit(null)} />}
+		</Screen>
+	);
+}
+
+/** What happened on one day: its entries, doses, symptoms and care. */
+export default function DayScreen() {
+	const { day } = useLocalSearchParams();
+	const isRealDay = /^\d{4}-\d\d-\d\d$/.test(day) && dayOf(localDate(day)) === day;
+	return isRealDay ? <DayPage day={day} /> : <Redirect href="/journal" />;
+}

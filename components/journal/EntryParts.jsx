@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/useFormat';
+import { entryTime } from '@/lib/journal/entries';
+import { highlighted } from '@/lib/journal/excerpt';
+import { uniqueTags } from '@/lib/journal/tags';
+import { moodWord } from '@/lib/journal/wording';
+import { MoodFace } from './MoodFace';
+
+/** Text in which the search's `words` are bold on a fill. */
+export function MarkedText({ text, words, ...props }) {
+	return (
+		<Text {...props}>
+			{highlighted(text, words).map((part, index) =>
+				part.isMatch ? (
+					<Text
+						key={index}
+						variant={props.variant}
+						tone="on-primary"
+						className="bg-primary font-semibold"
+					>
+						{part.text}
+					</Text>
+				) : (
+					part.text
+				),
+			)}
+		</Text>
+	);
+}
+
+/** An entry's mood, fatigue and time. */
+export function EntryHead({ entry }) {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const { mood, fatigue } = entry;
+	return (
+		<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+			{mood != null && <MoodFace mood={mood} size={28} />}
+			{mood != null && <Text variant="strong">{moodWord(mood, t)}</Text>}
+			{fatigue != null && (
+				<Text variant="small" tone="muted">
+					{t('journal.fatigueLevel', { fatigue })}
+				</Text>
+			)}
+			<Text variant="small" tone="muted" className={(mood ?? fatigue) != null && 'ml-auto'}>
+				{format.time(entryTime(entry))}
+			</Text>
+		</View>
+	);
+}
+
+export function EntryTags({ tags, words = [] }) {
+	if (!tags.length) return null;
+	return (
+		<View className="flex-row items-center gap-1.5">
+			<Icon name="tag" tone="muted" size={16} />
+			<MarkedText
+				variant="small"
+				tone="muted"
+				className="flex-1"
+				text={uniqueTags(tags).join(' · ')}
+				words={words}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+import { MOODS } from '@/lib/journal/entries';
+import { moodName, moodWord } from '@/lib/journal/wording';
+import { MoodFace } from './MoodFace';
+
+/** The five faces with their words. With `isMultiple` they are checkboxes. */
+export function MoodPicker({ chosen, onPick, isMultiple, className }) {
+	const { t } = useTranslation();
+	return (
+		<View
+			role={isMultiple ? 'group' : 'radiogroup'}
+			aria-label={t('journal.mood')}
+			className={cn('flex-row flex-wrap rounded-lg bg-card p-1', className)}
+		>
+			{MOODS.map((mood) => {
+				const isChosen = chosen.includes(mood);
+				const tone = isChosen ? 'on-primary' : undefined;
+				return (
+					<Tap
+						key={mood}
+						role={isMultiple ? 'checkbox' : 'radio'}
+						aria-label={moodName(mood, t)}
+						aria-checked={isChosen}
+						onPress={() => onPick(mood)}
+						className={cn(
+							'min-w-[18%] grow items-center gap-1 rounded-lg px-0.5 py-2',
+							isChosen && 'bg-primary',
+						)}
+					>
+						<MoodFace mood={mood} size={42} tone={tone} />
+						<Text variant="caption" tone={tone} className="font-medium">
+							{moodWord(mood, t)}
+						</Text>
+					</Tap>
+				);
+			})}
+		</View>
+	);
+}
+
+/** Like the scale, it has a Clear button: a second tap on the face would clear it by tremor. */
+export function MoodField({ value, onChange, ...field }) {
+	const { t } = useTranslation();
+	return (
+		<Field {...field}>
+			<MoodPicker chosen={[value]} onPick={onChange} />
+			<View className="-mb-5 min-h-12 items-end">
+				{value != null && (
+					<Button
+						variant="plain"
+						label={t('common.clear')}
+						aria-label={t('common.clearField', { label: field.label })}
+						onPress={() => onChange(null)}
+					/>
+				)}
+			</View>
+		</Field>
+	);
+}

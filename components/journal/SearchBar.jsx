@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/button';
+import { TextField } from '@/components/ui/text-field';
+
+export function SearchBar({ query, onChange, onFocus, isFiltered, onOpenFilters }) {
+	const { t } = useTranslation();
+	const label = t('journal.search.label');
+	return (
+		<View className="flex-row items-center gap-1 pb-2 pl-4 pr-2">
+			<View className="flex-1 justify-center">
+				<TextField
+					hideLabel
+					label={label}
+					placeholder={label}
+					value={query}
+					onChange={onChange}
+					onFocus={onFocus}
+					autoCapitalize="none"
+					autoCorrect={false}
+					returnKeyType="search"
+					className={query ? 'pr-12' : undefined}
+				/>
+				{query !== '' && (
+					<IconButton
+						icon="x-circle"
+						tone="muted"
+						label={t('journal.search.clear')}
+						className="absolute right-0"
+						onPress={() => onChange('')}
+					/>
+				)}
+			</View>
+			<IconButton
+				icon="filter"
+				label={t('journal.search.filters')}
+				tone={isFiltered ? 'on-primary' : 'tint'}
+				className={isFiltered && 'bg-primary'}
+				onPress={onOpenFilters}
+			/>
+		</View>
+	);
+}
