@@ -3,6 +3,7 @@ export const LANGUAGES = { en: 'English', it: 'Italiano', fr: 'Français' };
 
 export const THEMES = ['system', 'light', 'dark'];
 export const VOLUME_UNITS = ['ml', 'oz'];
+export const HIGHEST_GOAL_ML = 20_000;
 
 export const PROFILE_DEFAULTS = {
 	theme: 'system',

@@ -1,4 +1,4 @@
-import { LANGUAGES, THEMES, VOLUME_UNITS } from '@/constants/profile';
+import { HIGHEST_GOAL_ML, LANGUAGES, THEMES, VOLUME_UNITS } from '@/constants/profile';
 import {
 	flag,
 	NAME_LIMIT,
@@ -15,7 +15,7 @@ export const profileSchema = record({
 	locale: oneOf(Object.keys(LANGUAGES)),
 	theme: oneOf(THEMES),
 	unitVolume: oneOf(VOLUME_UNITS),
-	hydrationGoalMl: wholeNumber(1, 20_000),
+	hydrationGoalMl: wholeNumber(1, HIGHEST_GOAL_ML),
 	appLock: flag,
 	journalReminderTime: optional(time),
 	namesInReminders: optional(flag),

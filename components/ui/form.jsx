@@ -10,9 +10,19 @@ import { RevealContext, Sheet } from './sheet';
 
 /**
  * A sheet around a `useSchemaForm`. It closes once `onSave(values)` or `onDelete()` resolves, unless
- * with false. A failure keeps it open with what was typed. Closing a changed form asks first.
+ * with false. A failure keeps it open with what was typed. Closing a changed form asks first, and
+ * so does one that `startsUnsaved`, such as a measured result.
  */
-export function FormSheet({ title, form, onSave, onDelete, deleteLabel, onClose, children }) {
+export function FormSheet({
+	title,
+	form,
+	onSave,
+	onDelete,
+	deleteLabel,
+	startsUnsaved,
+	onClose,
+	children,
+}) {
 	const { t } = useTranslation();
 	const { isDirty } = useFormState({ control: form.control });
 
@@ -29,7 +39,7 @@ export function FormSheet({ title, form, onSave, onDelete, deleteLabel, onClose,
 	}
 
 	function close() {
-		if (!isDirty) return onClose();
+		if (!isDirty && !startsUnsaved) return onClose();
 		confirm({
 			title: t('common.discardTitle'),
 			message: t('common.discardMessage'),
