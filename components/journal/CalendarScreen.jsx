@@ -46,7 +46,12 @@ export default function CalendarScreen() {
 		const { count, mood: meanMood } = levels.get(day);
 		const mood = meanMood && Math.round(meanMood);
 		const spoken = [t('journal.entryCount', { count }), mood && moodName(mood, t)];
-		return { mark: <DayMark mood={mood} />, label: spoken.filter(Boolean).join(', ') };
+		const mark = (
+			<View className="pb-2">
+				<DayMark mood={mood} />
+			</View>
+		);
+		return { mark, label: spoken.filter(Boolean).join(', ') };
 	}
 
 	return (

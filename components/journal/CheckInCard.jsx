@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
@@ -47,12 +48,15 @@ export function CheckInCard() {
 		>
 			<MoodPicker className="-mx-2 p-0" chosen={[open?.mood]} onPick={(mood) => record({ mood })} />
 			{open && (
-				<FatigueField
-					// Clearing the only thing that it holds would leave an empty entry.
-					optional={open.mood != null}
-					value={open.fatigue}
-					onChange={(fatigue) => record({ fatigue })}
-				/>
+				// The full width of the card keeps the scale to two rows on a small phone.
+				<View className="-mx-2">
+					<FatigueField
+						// Clearing the only thing that it holds would leave an empty entry.
+						optional={open.mood != null}
+						value={open.fatigue}
+						onChange={(fatigue) => record({ fatigue })}
+					/>
+				</View>
 			)}
 			<Button
 				variant="secondary"

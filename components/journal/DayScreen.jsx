@@ -1,6 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DayCare } from '@/components/care/DayCare';
 import { DayDoses } from '@/components/doses/DayDoses';
@@ -37,14 +38,17 @@ function DayPage({ day }) {
 
 	return (
 		<Screen title={format.day(day)}>
-			<Stepper
-				previousLabel={t('common.previousDay')}
-				nextLabel={t('common.nextDay')}
-				hasNext={day < today}
-				onStep={step}
-			>
-				<Text variant="strong">{capitalised(format.weekday(weekdayOf(day)))}</Text>
-			</Stepper>
+			{/* Inset, so that Previous day is not right under Back. */}
+			<View className="mx-14 mb-2 rounded-lg bg-card">
+				<Stepper
+					previousLabel={t('common.previousDay')}
+					nextLabel={t('common.nextDay')}
+					hasNext={day < today}
+					onStep={step}
+				>
+					<Text variant="strong">{capitalised(format.weekday(weekdayOf(day)))}</Text>
+				</Stepper>
+			</View>
 			<ScreenScroll key={day}>
 				<DraftRows day={day} onEdit={edit} />
 				{!entries && <Loading />}

@@ -40,15 +40,15 @@ function WordsField(props) {
 function EntryDayField(props) {
 	const { t } = useTranslation();
 	const today = useToday();
-	const shortcuts = { [today]: t('common.today'), [shiftDay(today, -1)]: t('common.yesterday') };
+	const shortcuts = { today, yesterday: shiftDay(today, -1) };
 	return (
 		<DateField label={t('common.date')} max={today} {...props}>
 			<ChipWrap role="radiogroup" aria-label={t('common.date')}>
-				{Object.entries(shortcuts).map(([day, label]) => (
+				{Object.entries(shortcuts).map(([name, day]) => (
 					<Chip
 						key={day}
 						role="radio"
-						label={label}
+						label={t(`common.${name}`)}
 						className="grow"
 						selected={props.value === day}
 						onPress={() => props.onChange(day)}

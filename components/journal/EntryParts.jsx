@@ -37,18 +37,19 @@ export function EntryHead({ entry }) {
 	const { t } = useTranslation();
 	const format = useFormat();
 	const { mood, fatigue } = entry;
+	const details = [
+		format.time(entryTime(entry)),
+		fatigue != null && t('journal.fatigueLevel', { fatigue }),
+	];
 	return (
-		<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-			{mood != null && <MoodFace mood={mood} size={28} />}
-			{mood != null && <Text variant="strong">{moodWord(mood, t)}</Text>}
-			{fatigue != null && (
+		<View className="flex-row items-center gap-3">
+			{mood != null && <MoodFace mood={mood} size={36} />}
+			<View className="flex-1">
+				{mood != null && <Text variant="strong">{moodWord(mood, t)}</Text>}
 				<Text variant="small" tone="muted">
-					{t('journal.fatigueLevel', { fatigue })}
+					{details.filter(Boolean).join(' · ')}
 				</Text>
-			)}
-			<Text variant="small" tone="muted" className={(mood ?? fatigue) != null && 'ml-auto'}>
-				{format.time(entryTime(entry))}
-			</Text>
+			</View>
 		</View>
 	);
 }

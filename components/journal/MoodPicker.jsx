@@ -30,7 +30,7 @@ export function MoodPicker({ chosen, onPick, isMultiple, className }) {
 						aria-checked={isChosen}
 						onPress={() => onPick(mood)}
 						className={cn(
-							'min-w-[18%] grow items-center gap-1 rounded-lg px-0.5 py-2',
+							'min-w-[17%] grow items-center gap-1 rounded-lg px-1.5 py-2',
 							isChosen && 'bg-primary',
 						)}
 					>

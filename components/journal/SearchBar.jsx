@@ -6,14 +6,13 @@ import { TextField } from '@/components/ui/text-field';
 
 export function SearchBar({ query, onChange, onFocus, isFiltered, onOpenFilters }) {
 	const { t } = useTranslation();
-	const label = t('journal.search.label');
 	return (
 		<View className="flex-row items-center gap-1 pb-2 pl-4 pr-2">
 			<View className="flex-1 justify-center">
 				<TextField
 					hideLabel
-					label={label}
-					placeholder={label}
+					label={t('journal.search.label')}
+					placeholder={t('journal.search.placeholder')}
 					value={query}
 					onChange={onChange}
 					onFocus={onFocus}
