@@ -19,10 +19,10 @@ export function useNames(collection) {
 
 /**
  * What can be chosen, as `{ id, name }`: the most used first, then the starters. Archived records
- * are left out, unless they are in `keptIds`. The order holds while mounted, so that nothing moves
- * under the finger; what is added goes last.
+ * are left out, unless they are in `keptIds`. The order holds until `orderKey` changes, so that
+ * nothing moves under the finger; meanwhile what is added goes last.
  */
-export function useNameChoices(collection, keptIds) {
+export function useNameChoices(collection, { keptIds = [], orderKey }) {
 	const { t } = useTranslation();
 	const records = useRecords(collection);
 	const uses = countUses(useRecentLogs() ?? []);
@@ -31,12 +31,13 @@ export function useNameChoices(collection, keptIds) {
 		...unusedStarters(collection, records, t),
 	];
 
-	const [firstOrder] = useState(choices);
+	const [held, hold] = useState({ orderKey, choices });
+	if (held.orderKey !== orderKey) hold({ orderKey, choices });
 	const placeOf = ({ id, starter }) => {
-		const place = firstOrder.findIndex(
+		const place = held.choices.findIndex(
 			(one) => one.id === id || (starter && one.starter === starter),
 		);
-		return place < 0 ? firstOrder.length : place;
+		return place < 0 ? held.choices.length : place;
 	};
 	return choices
 		.filter(({ id, archived }) => !archived || keptIds.includes(id))

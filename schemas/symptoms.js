@@ -12,6 +12,9 @@ import {
 	wholeNumber,
 } from './fields';
 
+export const SIDES = ['left', 'right', 'both'];
+export const COURSES = ['usual', 'worse', 'new'];
+
 export const severity = wholeNumber(0, 10);
 
 /** The name of a symptom type or a trigger. */
@@ -40,8 +43,8 @@ export const symptomLogSchema = record({
 	ongoing: optional(flag),
 	durationMin: optional(wholeNumber(0, 60 * 24 * 366 * 100)),
 	triggerIds: listOf(id),
-	side: optional(oneOf(['left', 'right', 'both'])),
-	course: optional(oneOf(['new', 'worse', 'usual'])),
+	side: optional(oneOf(SIDES)),
+	course: optional(oneOf(COURSES)),
 	note: optionalText(),
 });
 

@@ -11,7 +11,7 @@ const HEIGHT = 16;
 export function Lane({ lane, x }) {
 	const { label, tone = 'series2', legend = [] } = lane;
 	return (
-		<View className="pt-1">
+		<View className="pt-1.5">
 			<Legend items={legend.map((item) => ({ ...item, tone }))}>
 				<Text variant="caption" className="shrink font-medium">
 					{label}

@@ -6,18 +6,20 @@ import { Drawing } from './Drawing';
 
 const SIZE = 14;
 
-/** What the marks mean: `items` of `{ label, shape, tone }`. Children come first in the same row. */
+/** What the marks mean: `items` of `{ label, shape?, tone }`. Children come first in the same row. */
 export function Legend({ items, children }) {
 	return (
 		<View className="flex-row flex-wrap items-center gap-x-3">
 			{children}
 			{items.map(({ label, shape, tone }) => (
 				<View key={label} className="max-w-full flex-row items-center gap-1">
-					<Drawing
-						width={SIZE}
-						height={SIZE}
-						paths={[{ d: shapePath(shape, SIZE / 2, SIZE / 2, 4.5), fill: tone }]}
-					/>
+					{shape && (
+						<Drawing
+							width={SIZE}
+							height={SIZE}
+							paths={[{ d: shapePath(shape, SIZE / 2, SIZE / 2, 4.5), fill: tone }]}
+						/>
+					)}
 					<Text variant="caption" tone="muted" className="shrink">
 						{label}
 					</Text>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
-import { spanEdges, timeAxis, valueAxis } from '@/lib/charts/geometry';
+import { timeAxis, valueAxis } from '@/lib/charts/geometry';
 import { plotPaths, styledSeries } from '@/lib/charts/plot';
 import { scaleAround } from '@/lib/charts/scales';
 import { timeTicks } from '@/lib/charts/timeTicks';
@@ -31,7 +31,7 @@ const LABEL_OVERHANG = 14;
  * @param lanes Rows below the plot: `{ label, marks, shape, tone, radius?, legend? }`. A mark is
  *   `{ day, lastDay?, shape? }`. Shapes are circle, square, diamond, triangle, triangleDown, cross,
  *   and bar, which runs to `lastDay`. `legend` is `{ label, shape }` items for a lane of mixed shapes.
- * @param selection `{ from, to }` days to outline.
+ * @param selection `{ from, to }` days to point at.
  * @param onSelectDay Called with the day that was tapped.
  */
 export function TimeChart({
@@ -60,7 +60,7 @@ export function TimeChart({
 	const ticks = timeTicks(range, { width, format, textScale: lineHeight / LINE_HEIGHT }).filter(
 		(tick) => x.middle(tick) + tick.width / 2 <= width + LABEL_OVERHANG,
 	);
-	const paths = plotPaths({ series: styled, scale, band, spans, ticks }, x, y);
+	const paths = plotPaths({ series: styled, scale, band, spans, ticks, selection }, x, y);
 	const labelled = styled.filter(({ label }) => label);
 
 	return (
@@ -79,7 +79,6 @@ export function TimeChart({
 						<FadeIn key={range.from}>
 							<Drawing width={width} height={height} paths={paths} />
 						</FadeIn>
-						{selection && <Selection selection={selection} x={x} height={height} />}
 						<TimeLabels ticks={ticks} x={x} lineHeight={lineHeight} />
 						{lanes.map((lane) => (
 							<Lane key={lane.label} lane={lane} x={x} />
@@ -97,13 +96,3 @@ const valuesOf = (series, band) =>
 		band?.low,
 		band?.high,
 	].filter((value) => value != null);
-
-function Selection({ selection, x, height }) {
-	const [left, right] = spanEdges({ day: selection.from, lastDay: selection.to }, x);
-	return (
-		<View
-			className="absolute top-0 rounded-sm border border-foreground"
-			style={{ left: left - 1.5, width: right - left + 3, height }}
-		/>
-	);
-}

@@ -30,7 +30,7 @@ function NameRow({ collection, record: { id, name, archived } }) {
 			<NameEntry
 				label={t('symptoms.names.name')}
 				initialName={name}
-				submitLabel={t('symptoms.names.rename')}
+				submitLabel={t('symptoms.names.saveName')}
 				onSubmit={renameTo}
 				onClose={() => setRenaming(false)}
 			/>

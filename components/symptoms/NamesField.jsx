@@ -7,7 +7,7 @@ import { Chip, ChipWrap } from '@/components/ui/choice';
 import { Field } from '@/components/ui/field';
 import { useNameChoices } from '@/hooks/useSymptomNames';
 import { toggled } from '@/lib/lists';
-import { isSuggestion } from '@/lib/symptoms/names';
+import { choiceKey, isSuggestion } from '@/lib/symptoms/names';
 import { addName } from '@/store/symptomNames';
 import { NameEditor } from './NameEditor';
 import { NameEntry } from './NameEntry';
@@ -23,7 +23,7 @@ export function NamesField({ collection, single, value, onChange, ...field }) {
 	const chosenIds = single ? [value] : value;
 	const [firstChosenIds] = useState(chosenIds);
 	const keptIds = [...firstChosenIds, ...chosenIds];
-	const choices = useNameChoices(collection, keptIds);
+	const choices = useNameChoices(collection, { keptIds });
 	const [showsAll, setShowsAll] = useState(false);
 	const [panel, setPanel] = useState(null);
 	const shown = choices.filter(
@@ -32,13 +32,13 @@ export function NamesField({ collection, single, value, onChange, ...field }) {
 
 	async function addAndChoose(name) {
 		const { id } = await addName(collection, name);
-		if (!chosenIds.includes(id)) onChange(single ? id : [...value, id]);
+		if (!chosenIds.includes(id)) await onChange(single ? id : [...value, id]);
 	}
 
 	// Resolving turns on Tap's guard, so that a double tap does not choose and then unchoose.
 	async function choose(choice) {
 		if (isSuggestion(choice)) await addAndChoose(choice.name);
-		else onChange(single ? choice.id : toggled(value, choice.id));
+		else await onChange(single ? choice.id : toggled(value, choice.id));
 	}
 
 	if (panel === 'edit') {
@@ -54,7 +54,7 @@ export function NamesField({ collection, single, value, onChange, ...field }) {
 			<ChipWrap role={single ? 'radiogroup' : 'group'} aria-label={field.label}>
 				{shown.map((choice) => (
 					<Chip
-						key={choice.name}
+						key={choiceKey(choice)}
 						role={single ? 'radio' : 'checkbox'}
 						label={choice.name}
 						selected={chosenIds.includes(choice.id)}

@@ -1,4 +1,4 @@
-import { boxPath, seriesPaths, spanEdges } from './geometry';
+import { boxPath, seriesPaths, shapePath, spanEdges } from './geometry';
 
 // Series differ in shape as well as colour, so that they can be told apart in greyscale.
 const LOOKS = [
@@ -17,7 +17,7 @@ export const styledSeries = (series) =>
 	});
 
 /** Everything in the plot, back to front, as `{ d, fill, stroke }` with colours as tokens. */
-export function plotPaths({ series, scale, band, spans, ticks }, x, y) {
+export function plotPaths({ series, scale, band, spans, ticks, selection }, x, y) {
 	const top = y(scale.at(-1));
 	const bottom = y(scale[0]);
 	const across = (value) => `M0 ${y(value)}H${x.width}`;
@@ -27,6 +27,7 @@ export function plotPaths({ series, scale, band, spans, ticks }, x, y) {
 		return boxPath(left, top, right, bottom);
 	});
 	const notches = ticks.map((tick) => `M${x.middle(tick)} ${bottom + 4}v4`);
+	const cursor = selection && x.middle({ day: selection.from, lastDay: selection.to });
 
 	return [
 		{
@@ -36,9 +37,16 @@ export function plotPaths({ series, scale, band, spans, ticks }, x, y) {
 			fill: 'wash',
 		},
 		{ d: shaded.join(''), fill: 'background', ...DASHED },
-		{ d: scale.slice(1).map(across).join(''), stroke: 'separator', strokeWidth: 0.75 },
+		{ d: scale.slice(1).map(across).join(''), stroke: 'outline', strokeWidth: 0.35 },
 		{ d: limits.map(across).join(''), ...DASHED },
 		{ d: across(scale[0]) + notches.join(''), stroke: 'outline' },
+		// Dotted and with a pointer, so that it is never read as a bar.
+		{
+			d: selection && `M${cursor} ${top}V${bottom}`,
+			stroke: 'foreground',
+			strokeDasharray: '1.5 3',
+		},
+		{ d: selection && shapePath('triangleDown', cursor, top - 4, 4), fill: 'foreground' },
 		...series.flatMap((one) => {
 			const { fill, stroke } = seriesPaths(one, x, y);
 			return [

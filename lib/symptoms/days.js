@@ -56,3 +56,20 @@ export function loggedDays({ logs, clearDays }, { from = '', to = '9999' } = {})
 /** One symptom's `{ day, value }` on each logged day: its highest severity, or 0 without it. */
 export const severityPoints = (days, symptomTypeId) =>
 	days.map(({ day, maxima }) => ({ day, value: maxima.get(symptomTypeId) ?? 0 }));
+
+/** The logs that cover `day`, in the order that they started. */
+export const logsOn = (logs, day) =>
+	sortedBy(
+		logs.filter((log) => touches(log, { from: day, to: day })),
+		({ startedAt }) => startedAt,
+	);
+
+/** Symptom type → the log of it that started last. */
+export function latestLogs(logs) {
+	const latest = new Map();
+	for (const log of logs) {
+		const other = latest.get(log.symptomTypeId);
+		if (!other || log.startedAt > other.startedAt) latest.set(log.symptomTypeId, log);
+	}
+	return latest;
+}

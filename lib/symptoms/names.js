@@ -52,6 +52,9 @@ export function unusedStarters(collection, records, t) {
 
 export const isSuggestion = ({ id }) => id.startsWith(STARTER_ID);
 
+/** Stays the same when a starter becomes a record. Names will not do: two can match in another language. */
+export const choiceKey = ({ id, starter }) => starter ?? id;
+
 /** Records with their shown names: the most used first (`uses` is id → count), then by name. */
 export function byUse(collection, records, uses, t) {
 	const named = records.map((record) => ({ ...record, name: nameIn(collection, record, t) }));

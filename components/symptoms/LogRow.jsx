@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/row';
+import { useToday } from '@/hooks/useClock';
+import { useFormat } from '@/hooks/useFormat';
+import { useNames } from '@/hooks/useSymptomNames';
+import { logLines } from '@/lib/symptoms/wording';
+import { Severity } from './Severity';
+
+/** One log, which a tap opens. Among logs of one type, `byDate` titles it by its time instead. */
+export function LogRow({ log, byDate, onOpen, className }) {
+	const { t } = useTranslation();
+	const name = useNames('symptomTypes').get(log.symptomTypeId);
+	const context = { today: useToday(), triggerNames: useNames('triggers') };
+	const [when, ...rest] = logLines(log, context, { t, format: useFormat() });
+	const spoken = [t('symptoms.log.spoken', { name, severity: log.severity }), when, ...rest];
+	return (
+		<Row
+			title={byDate ? when : name}
+			details={byDate ? rest : [when, ...rest]}
+			aside={<Severity value={log.severity} />}
+			aria-label={spoken.filter(Boolean).join('. ')}
+			className={className}
+			onPress={() => onOpen(log)}
+		/>
+	);
+}

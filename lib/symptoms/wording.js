@@ -1,0 +1,59 @@
+// Logs in words. `wording` is `{ t, format }`.
+import { shiftDay } from '../days';
+import { lastDayOf } from './days';
+import { UNIT_MINUTES } from './timing';
+
+/** Its two largest units: "1 day 6 hours", "45 min". */
+export function durationText(minutes, t) {
+	const parts = {
+		days: Math.floor(minutes / UNIT_MINUTES.days),
+		hours: Math.floor((minutes % UNIT_MINUTES.days) / UNIT_MINUTES.hours),
+		minutes: minutes % UNIT_MINUTES.hours,
+	};
+	const units = Object.keys(parts).filter((unit) => parts[unit] > 0);
+	return (units.length ? units.slice(0, 2) : ['minutes'])
+		.map((unit) => t(`symptoms.length.${unit}`, { count: parts[unit] }))
+		.join(' ');
+}
+
+export function dayText(day, today, { t, format }) {
+	if (day === today) return t('common.today');
+	return day === shiftDay(today, -1) ? t('common.yesterday') : format.day(day);
+}
+
+function lengthText(log, { t, format }) {
+	const day = format.shortDay(lastDayOf(log));
+	if (log.ongoing) return t('symptoms.log.ongoing', { day });
+	if (log.durationMin != null) return durationText(log.durationMin, t);
+	return log.lastDay && t('symptoms.log.until', { day });
+}
+
+/** "Triggers: Heat, Stress", or nothing without any. `names` is id → name. */
+export const triggersText = (triggerIds, names, t) =>
+	triggerIds.length > 0 &&
+	t('common.labelled', {
+		label: t('symptoms.overlays.triggers'),
+		value: triggerIds.map((id) => names.get(id)).join(', '),
+	});
+
+/** When it was, then the rest of what it holds. Some lines may be empty. */
+export function logLines(log, { today, triggerNames }, wording) {
+	const { t, format } = wording;
+	const joined = (...parts) => parts.filter(Boolean).join(' · ');
+	return [
+		`${dayText(log.day, today, wording)}, ${format.timeAt(log.startedAt)}`,
+		joined(
+			lengthText(log, wording),
+			log.course && t(`symptoms.courses.${log.course}`),
+			log.side && t(`symptoms.sides.${log.side}`),
+		),
+		triggersText(log.triggerIds, triggerNames, t),
+		log.note,
+	];
+}
+
+/** "4 Feb – 10 Feb", with years when it crosses into another. */
+export function periodText({ from, to }, format) {
+	const write = from.slice(0, 4) === to.slice(0, 4) ? format.shortDay : format.day;
+	return from === to ? write(from) : `${write(from)} – ${write(to)}`;
+}
