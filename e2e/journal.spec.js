@@ -58,6 +58,17 @@ test('going back in the browser keeps the open editor’s words', async ({ page 
 	await expect(button(page, /^Draft.*That Tuesday/)).toBeVisible();
 });
 
+test('scrolling reaches the first entry, months back', async ({ page }) => {
+	const records = exampleBackup({ days: 80, today: '2027-02-10', seed: 1 });
+	records.journalEntries[0].text = 'The very first entry';
+	await openApp(page, { url: '/journal', records });
+	await page.mouse.move(150, 500);
+	await expect(async () => {
+		await page.mouse.wheel(0, 2000);
+		expect(await page.getByText('The very first entry').isVisible()).toBe(true);
+	}).toPass({ intervals: [100] });
+});
+
 test('ten years are searched, filtered, charted and opened by day', async ({ page }) => {
 	const records = exampleBackup({ days: 3650, today: '2027-02-10', seed: 1 });
 	records.journalEntries[0].text += ' Première note de l’été.';
@@ -76,9 +87,7 @@ test('ten years are searched, filtered, charted and opened by day', async ({ pag
 
 	await page.getByRole('link', { name: 'Trends' }).click();
 	await radio(page, '12 months').click();
-	await expect(
-		page.getByRole('img', { name: /^Fatigue was 7 .* of 365 days/ }),
-	).toBeVisible();
+	await expect(page.getByRole('img', { name: /^Fatigue was 7 .* of 365 days/ })).toBeVisible();
 	await button(page, 'Back').click();
 
 	await page.getByRole('link', { name: 'Calendar' }).click();

@@ -10,11 +10,15 @@ const restoring = (entries, drafts) => () =>
 		drafts.forEach((draft) => put('drafts', draft));
 	});
 
-/** Stores the editor's `values` and clears their draft, both or neither. */
-export const saveEntry = ({ id, entry, values, knownTags }) =>
+/**
+ * Stores the editor's `values` and clears their draft, both or neither. An edit resolves with its
+ * undo, which brings back the earlier entry and keeps the edit as `draft`.
+ */
+export const saveEntry = ({ id, entry, draft, values, knownTags }) =>
 	transact(({ put, remove, now }) => {
 		remove('drafts', id);
-		return put('journalEntries', entryFrom({ id, entry, values, knownTags, now }));
+		put('journalEntries', entryFrom({ id, entry, values, knownTags, now }));
+		return entry && draft && restoring([entry], [draft]);
 	});
 
 /** Resolves with the undo, which also brings back `draft`, the entry's unsaved changes. */

@@ -36,13 +36,15 @@ export function EntryEditor({ id, entry, values: startValues, isResumed, knownTa
 			destructive: true,
 		});
 
+	const currentDraft = () => draftOf({ id, entry, values: form.getValues() });
+
 	async function save() {
 		let isSaved = false;
 		await form.handleSubmit(async (values) => {
-			await keeper.endWith(() => saveEntry({ id, entry, values, knownTags }));
+			const edit = { id, entry, draft: currentDraft(), values, knownTags };
+			leave(t('journal.editor.saved'), await keeper.endWith(() => saveEntry(edit)));
 			isSaved = true;
 		})();
-		if (isSaved) leave(t('journal.editor.saved'));
 		return isSaved;
 	}
 
@@ -63,7 +65,7 @@ export function EntryEditor({ id, entry, values: startValues, isResumed, knownTa
 	}
 
 	async function remove() {
-		const draft = draftOf({ id, entry, values: form.getValues() });
+		const draft = currentDraft();
 		leave(t('journal.editor.deleted'), await keeper.endWith(() => deleteEntry(entry, draft)));
 	}
 

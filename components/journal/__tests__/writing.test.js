@@ -147,6 +147,16 @@ describe('the editor', () => {
 		expect(textField()).toHaveDisplayValue('Walked, then slept');
 	});
 
+	test('undoing an edit loses neither version', async () => {
+		await openJournal(walked);
+		await press(/Walked to the park/);
+		await type('Entry text', 'k');
+		await press('Save');
+		await press('Undo');
+		expect(await stored()).toMatchObject([walked]);
+		expect(await stored('drafts')).toMatchObject([{ values: { text: 'k' } }]);
+	});
+
 	test('a failed save keeps the text, and a second try stores it once', async () => {
 		await openJournal();
 		await write('Hard day');
