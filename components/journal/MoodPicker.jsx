@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
+import { ClearButton } from '@/components/ui/scale';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
@@ -47,19 +47,11 @@ export function MoodPicker({ chosen, onPick, isMultiple, className }) {
 
 /** Like the scale, it has a Clear button: a second tap on the face would clear it by tremor. */
 export function MoodField({ value, onChange, ...field }) {
-	const { t } = useTranslation();
 	return (
 		<Field {...field}>
 			<MoodPicker chosen={[value]} onPick={onChange} />
 			<View className="-mb-5 min-h-12 items-end">
-				{value != null && (
-					<Button
-						variant="plain"
-						label={t('common.clear')}
-						aria-label={t('common.clearField', { label: field.label })}
-						onPress={() => onChange(null)}
-					/>
-				)}
+				{value != null && <ClearButton label={field.label} onChange={onChange} />}
 			</View>
 		</Field>
 	);

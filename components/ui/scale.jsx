@@ -8,6 +8,19 @@ import { Text } from './text';
 
 const POINTS = Array.from({ length: 11 }, (_, point) => point);
 
+/** Unsets the field called `label`. */
+export function ClearButton({ label, onChange }) {
+	const { t } = useTranslation();
+	return (
+		<Button
+			variant="plain"
+			label={t('common.clear')}
+			aria-label={t('common.clearField', { label })}
+			onPress={() => onChange(null)}
+		/>
+	);
+}
+
 /**
  * 0 to 10 as buttons, with words for both ends. Null is unset, which is not 0. With `optional` it
  * has a Clear button: a second tap on the number would clear it by tremor.
@@ -37,14 +50,7 @@ export function ScaleField({ value, onChange, lowWord, highWord, optional, ...fi
 				<Text variant="small" tone="muted" className="shrink">
 					{t('common.scaleEnds', { low: lowWord, high: highWord })}
 				</Text>
-				{optional && value != null && (
-					<Button
-						variant="plain"
-						label={t('common.clear')}
-						aria-label={t('common.clearField', { label: field.label })}
-						onPress={() => onChange(null)}
-					/>
-				)}
+				{optional && value != null && <ClearButton label={field.label} onChange={onChange} />}
 			</View>
 		</Field>
 	);
