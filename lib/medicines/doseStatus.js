@@ -1,0 +1,53 @@
+import { dayOf, HOUR_MS, timeOf } from '@/lib/days';
+
+export const MISSED_AFTER_MS = 12 * HOUR_MS;
+
+export const isScheduled = (dose) => Boolean(dose.scheduledAt);
+
+export const dueTime = (dose) => Date.parse(dose.scheduledAt);
+
+export const slotOf = (dose) => dose.slot ?? timeOf(dose.scheduledAt);
+
+/** The `{ day, slot }` of the plan that a scheduled dose fills, even if it was moved. */
+export const placeOf = (dose) => dose.movedFrom ?? { day: dose.day, slot: slotOf(dose) };
+
+/** Taken, skipped, or confirmed as missed. */
+export const isAnswered = ({ status, actedAt }) =>
+	status === 'missed' ? Boolean(actedAt) : status !== 'pending';
+
+/** Pending, and not yet due. */
+export const isAhead = (dose, now) => dose.status === 'pending' && dueTime(dose) > now;
+
+const isPastAnswering = (dose, now) => now - dueTime(dose) >= MISSED_AFTER_MS;
+
+/** A dose's status at `now`, whether or not the stored one has caught up. */
+export const statusAt = (dose, now) =>
+	dose.status === 'pending' && !dose.offered && isPastAnswering(dose, now) ? 'missed' : dose.status;
+
+/** Whether a dose counts as missed at `now`, confirmed or not. */
+export const isMissed = (dose, now) => isScheduled(dose) && statusAt(dose, now) === 'missed';
+
+/** Missed only because nobody answered: it may well have been taken. */
+export const isNotRecorded = (dose, now) => !isAnswered(dose) && isMissed(dose, now);
+
+/** An offered dose that went unanswered is dropped once its day and its twelve hours are over. */
+export const hasLapsed = (dose, now) =>
+	Boolean(dose.offered) && !isAnswered(dose) && dose.day < dayOf(now) && isPastAnswering(dose, now);
+
+export const takenAt = (dose) => dose.actedAt ?? dose.scheduledAt;
+
+/** The dose with this answer, given at the instant `at`. `pending` takes an answer back. */
+export function withAnswer(dose, { status, at, skipReason, site }) {
+	const isTaken = status === 'taken';
+	const actedOn = isTaken ? dayOf(at) : undefined;
+	const day = isScheduled(dose) ? dose.day : actedOn;
+	return {
+		...dose,
+		day,
+		status,
+		actedAt: status === 'pending' ? undefined : new Date(at).toISOString(),
+		takenOn: actedOn === day ? undefined : actedOn,
+		skipReason: status === 'skipped' ? skipReason : undefined,
+		site: isTaken ? site : undefined,
+	};
+}

@@ -1,0 +1,88 @@
+import { daysBetween, shiftDay, shiftDayByMonths, weekdayOf } from '@/lib/days';
+import { sortedBy } from '@/lib/lists';
+import { dueTime, placeOf } from './doseStatus';
+import { endsBefore, isAsNeeded, stepsOf } from './steps';
+
+const anchorOf = (step) => step.anchorDate ?? step.startDate;
+
+const afterIntervals = ({ intervalDays, intervalMonths }, day, count) =>
+	intervalMonths
+		? shiftDayByMonths(day, count * intervalMonths)
+		: shiftDay(day, count * intervalDays);
+
+function* calendarDays(step, from) {
+	for (let day = from; ; day = shiftDay(day, 1)) {
+		if (step.scheduleType === 'daily' || step.weekdays.includes(weekdayOf(day))) yield day;
+	}
+}
+
+// Each is counted from the anchor, so that the 31st comes back after a short month.
+function* daysFromAnchor(step, from) {
+	const longest = step.intervalMonths ? 31 * step.intervalMonths : step.intervalDays;
+	const passed = Math.max(0, Math.floor(daysBetween(anchorOf(step), from) / longest));
+	for (let count = passed; ; count++) yield afterIntervals(step, anchorOf(step), count);
+}
+
+function* daysFromLastDose(step, doses, now) {
+	const happened = doses.filter(
+		(dose) =>
+			(dose.status !== 'pending' || dose.movedFrom || dueTime(dose) <= now) &&
+			placeOf(dose).day >= anchorOf(step) &&
+			!endsBefore(step, placeOf(dose).day),
+	);
+	const last = sortedBy(happened, dueTime).pop();
+	yield last ? placeOf(last).day : anchorOf(step);
+
+	let day = last ? (last.takenOn ?? last.day) : anchorOf(step);
+	for (;;) {
+		day = afterIntervals(step, day, 1);
+		if (!last || day > last.day) yield day;
+	}
+}
+
+/** A step's dose days, without end. An imported step that lacks what it needs has none. */
+function daysOf(step, from, doses, now) {
+	if (isAsNeeded(step) || !step.times.length) return [];
+	if (step.scheduleType === 'weekdays' && !step.weekdays.length) return [];
+	if (step.scheduleType !== 'intervalDays') return calendarDays(step, from);
+	if (!step.intervalDays && !step.intervalMonths) return [];
+	return step.fromLastDose ? daysFromLastDose(step, doses, now) : daysFromAnchor(step, from);
+}
+
+/**
+ * The plan's `{ day, slot, step }` places from a day on, in order and perhaps without end.
+ * `doses` are the medicine's latest scheduled ones, for steps that count from the last dose.
+ */
+export function* planSlots(medicine, from, doses = [], now = 0) {
+	for (const step of stepsOf(medicine)) {
+		if (endsBefore(step, from)) continue;
+		const first = from > step.startDate ? from : step.startDate;
+		for (const day of daysOf(step, first, doses, now)) {
+			if (endsBefore(step, day)) break;
+			if (day >= first) for (const slot of step.times) yield { day, slot, step };
+		}
+	}
+}
+
+/** The plan's clock times on one day. */
+export function timesOn(medicine, day, doses, now) {
+	const [first] = planSlots(medicine, day, doses, now);
+	return first?.day === day ? first.step.times : [];
+}
+
+/** A function from a place in the plan to the dose that fills it. An answered dose comes first. */
+export function slotFinder(doses) {
+	const bySlot = new Map();
+	const movedByDay = new Map();
+	const rank = (dose) => (dose.status !== 'pending' ? 2 : dose.movedFrom ? 1 : 0);
+	for (const dose of sortedBy(doses, rank)) {
+		const { day, slot } = placeOf(dose);
+		bySlot.set(day + slot, dose);
+		if (!dose.movedFrom) continue;
+		movedByDay.set(day, dose);
+		bySlot.set(dose.day + dose.slot, dose);
+	}
+	// A moved dose still stands for its day's only dose after the plan's time has changed.
+	return ({ day, slot, step }) =>
+		(step.times.length === 1 && movedByDay.get(day)) || bySlot.get(day + slot);
+}
