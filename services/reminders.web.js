@@ -1,9 +1,8 @@
 // Reminders in a browser: they come while the tab is open, and have no buttons.
-import { HOUR_MS, MINUTE_MS } from '@/lib/days';
+import { MINUTE_MS } from '@/lib/days';
+import { MISSED_AFTER_MS } from '@/lib/medicines/doseStatus';
 
 const STATUSES = { granted: 'granted', default: 'unasked' };
-// What came due while the computer slept is dropped once it is this old.
-const STALE_AFTER_MS = 12 * HOUR_MS;
 
 const armed = new Map();
 const shown = new Map();
@@ -36,7 +35,8 @@ function showDue() {
 	const due = [...armed].filter(([, { fireAt }]) => fireAt <= now);
 	due.forEach(([id]) => armed.delete(id));
 	watchClock();
-	for (const [id, reminder] of due) if (now - reminder.fireAt < STALE_AFTER_MS) show(id, reminder);
+	// What came due while the computer slept may be too old to be of use.
+	for (const [id, reminder] of due) if (now - reminder.fireAt < MISSED_AFTER_MS) show(id, reminder);
 }
 
 export const capabilities = { worksWhenClosed: false, opensSettings: false };

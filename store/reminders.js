@@ -20,7 +20,7 @@ const ARM_AFTER_MS = 250;
 const SOURCES = ['medicines', 'doseEvents', 'appointments', 'doctors', 'journalEntries', 'profile'];
 
 export const useReminders = create(() => ({
-	/** The last day up to which every dose has its reminder. */
+	/** The time up to which every dose has its reminder. */
 	reach: null,
 	hasFailed: false,
 	/** The route that a tapped reminder asks for, until it is shown. */

@@ -18,7 +18,7 @@ export function ReminderReach() {
 	return (
 		<Text variant="small" tone="muted">
 			{capabilities.worksWhenClosed
-				? t('reminders.reach', { day: format.day(reach) })
+				? t('reminders.reach', { when: format.dayAndTime(reach) })
 				: t('reminders.tabOnly')}
 		</Text>
 	);

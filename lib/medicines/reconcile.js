@@ -5,7 +5,7 @@ import { dueTime, hasLapsed, isAhead, isAnswered, placeOf, statusAt } from './do
 import { planSlots, slotFinder } from './slots';
 import { stepOn } from './steps';
 
-const AHEAD_MS = 14 * DAY_MS;
+export const AHEAD_MS = 14 * DAY_MS;
 
 const latest = (...days) => days.filter(Boolean).sort().pop();
 

@@ -1,11 +1,10 @@
-import { dayOf, shiftDay } from '../days';
 import { sortedBy } from '../lists';
+import { AHEAD_MS } from '../medicines/reconcile';
 import { appointmentReminders, doseReminders, journalReminders } from './wanted';
 
 /** iOS drops what is over 64 without a word, and Android's documented limit is 50. */
 export const REMINDER_LIMIT = 48;
 const APPOINTMENTS_KEPT_ROOM_FOR = 6;
-const DAYS_AHEAD = 14;
 
 const inTimeOrder = (reminders) => sortedBy(reminders, ({ fireAt }) => fireAt);
 
@@ -25,10 +24,9 @@ function essentialReminders(doseTimes) {
  * because only each medicine's next dose exists beyond the days that are generated.
  */
 function lastOfUnbrokenRun(doseTimes, chosen, now) {
-	const lastGeneratedDay = shiftDay(dayOf(now), DAYS_AHEAD);
 	const planned = doseTimes.filter(({ isSnoozed }) => !isSnoozed);
 	const firstBreak = planned.findIndex(
-		(reminder) => !chosen.has(reminder) || dayOf(reminder.fireAt) > lastGeneratedDay,
+		(reminder) => !chosen.has(reminder) || reminder.fireAt >= now + AHEAD_MS,
 	);
 	return firstBreak === -1 ? planned.at(-1) : planned[Math.max(firstBreak - 1, 0)];
 }
@@ -38,7 +36,7 @@ function lastOfUnbrokenRun(doseTimes, chosen, now) {
  * `records` is `{ medicines, doses, snoozes, appointments, doctors, journalTime, journalEntries }`.
  * - `upcoming`: what to arm, in time order. Those marked `asksToOpen` may be a medicine's last.
  * - `dueIds`: reminders whose time has come, to be left as they are.
- * - `reach`: the last day up to which no dose lacks a reminder, or null if there are none.
+ * - `reach`: the time up to which no dose lacks a reminder, or null if there are none.
  */
 export function planReminders(records, now) {
 	const wanted = inTimeOrder([
@@ -64,6 +62,6 @@ export function planReminders(records, now) {
 			.filter((reminder) => chosen.has(reminder))
 			.map((reminder) => ({ ...reminder, asksToOpen: asksToOpen(reminder) })),
 		dueIds: wanted.filter(({ fireAt }) => fireAt <= now).map(({ id }) => id),
-		reach: last ? dayOf(last.fireAt) : null,
+		reach: last?.fireAt ?? null,
 	};
 }

@@ -2,9 +2,9 @@
 // wanted while it is relevant: it may be on show, or be an inexact alarm that is yet to ring.
 import { dayOf, eachDay, HOUR_MS, localDate, MINUTE_MS, shiftDay } from '../days';
 import { groupInto, indexById } from '../lists';
+import { isAnswered, MISSED_AFTER_MS } from '../medicines/doseStatus';
 
 const JOURNAL_DAYS_AHEAD = 14;
-const SNOOZE_SHOWN_FOR_MS = 12 * HOUR_MS;
 const APPOINTMENT_SHOWN_FOR_MS = HOUR_MS;
 
 // The time is part of the id, so that a reminder that moves never leaves its old alarm behind.
@@ -17,12 +17,10 @@ const reminder = (kind, subject, fireAt, details) => ({
 
 export const isReminded = ({ active, remindersOn }) => active && remindersOn;
 
-export const isUnanswered = ({ status }) => status === 'pending' || status === 'missed';
-
 /** Those of `snoozes` (a dose's `scheduledAt` → when to remind again) that still matter. */
 export const currentSnoozes = (snoozes, now) =>
 	Object.fromEntries(
-		Object.entries(snoozes ?? {}).filter(([, until]) => until > now - SNOOZE_SHOWN_FOR_MS),
+		Object.entries(snoozes ?? {}).filter(([, until]) => until > now - MISSED_AFTER_MS),
 	);
 
 /** The first day whose doses can have a reminder. */
@@ -36,7 +34,7 @@ export function doseReminders({ medicines, doses, snoozes }, now) {
 	const waiting = doses.filter(
 		(dose) =>
 			reminded.has(dose.medicineId) &&
-			(snoozedUntil[dose.scheduledAt] ? isUnanswered(dose) : dose.status === 'pending'),
+			(snoozedUntil[dose.scheduledAt] ? !isAnswered(dose) : dose.status === 'pending'),
 	);
 	return [...groupInto(waiting, (dose) => dose.scheduledAt)].map(([at, group]) =>
 		reminder('dose', at, snoozedUntil[at] ?? Date.parse(at), {

@@ -3,11 +3,9 @@ import { SNOOZE_MINUTES } from '@/constants/reminders';
 import { dayOf } from '../days';
 import { capitalised } from '../format';
 import { sortedBy } from '../lists';
+import { subjectOf } from './subject';
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
-
-/** Names a dose in a way that outlives its record, which a change of plan may replace. */
-export const doseKey = ({ medicineId, day, slot }) => `${day} ${slot} ${medicineId}`;
 
 function doseWording({ at, doses, asksToOpen }, { t, format, showsNames }) {
 	const listed = sortedBy(doses, ({ name }) => name);
@@ -20,7 +18,7 @@ function doseWording({ at, doses, asksToOpen }, { t, format, showsNames }) {
 		title: t('reminders.text.doseTitle', { count: doses.length, time: format.timeAt(at) }),
 		body: showsNames ? joined([names, plea], '\n') : plea || hint,
 		buttons: canAnswer ? 'answer' : 'snooze',
-		subject: { at, doses: listed.map(doseKey) },
+		subject: subjectOf(doses),
 	};
 }
 

@@ -86,7 +86,7 @@ test('a full list keeps a dose six months off and a distant appointment', () => 
 		'2027-05-03 09:30',
 		'2027-08-10 09:00',
 	]);
-	expect(reach).toBe('2027-02-19');
+	expect(reach).toBe(at('08:00', '2027-02-19'));
 });
 
 test('the last daily reminder asks to open the app, although a far dose comes after it', () => {
@@ -98,7 +98,7 @@ test('the last daily reminder asks to open the app, although a far dose comes af
 		'2027-02-23 08:00',
 		'2027-08-10 09:00',
 	]);
-	expect(reach).toBe('2027-02-23');
+	expect(reach).toBe(at('08:00', '2027-02-23'));
 });
 
 test('only an upcoming appointment is reminded of, at its lead time', () => {
@@ -148,11 +148,13 @@ test('whatever the plans, the limit holds and no dose before the reach lacks a r
 		expect(upcoming.length).toBeLessThanOrEqual(REMINDER_LIMIT);
 		expect(new Set(upcoming.map(({ id }) => id)).size).toBe(upcoming.length);
 		expect(armed).toContain(far.scheduledAt);
-		expect(doses.filter(({ day, scheduledAt }) => day < reach && !armed.has(scheduledAt))).toEqual(
-			[],
-		);
+		expect(
+			doses.filter(
+				({ scheduledAt }) => Date.parse(scheduledAt) <= reach && !armed.has(scheduledAt),
+			),
+		).toEqual([]);
 		expect(upcoming.some(({ kind }) => kind === 'appointment')).toBe(visits > 0);
-		expect(dayOf(upcoming.find(({ asksToOpen }) => asksToOpen).fireAt)).toBe(reach);
+		expect(upcoming.find(({ asksToOpen }) => asksToOpen).fireAt).toBe(reach);
 	});
 	fc.assert(property, { seed: 4, numRuns: 60 });
 });

@@ -1,0 +1,67 @@
+// What happens when a reminder is delivered, tapped or answered. There may be no screen.
+import { t } from 'i18next';
+
+import { FAILURE_NOTICE_ID, REMINDER_ROUTES, SNOOZE_MINUTES } from '@/constants/reminders';
+import { MINUTE_MS } from '@/lib/days';
+import { subjectDays, subjectDoses } from '@/lib/reminders/subject';
+import { currentSnoozes } from '@/lib/reminders/wanted';
+import { deviceLanguage } from '@/services/region';
+import { schedule } from '@/services/reminders';
+import { openData, readRecords, transact, useData } from './data';
+import { answerDoses, refreshDoses } from './doses';
+import { applyLanguage, useLanguage } from './language';
+import { getDevice, getProfile, patchSingle } from './profile';
+import { armReminders, labelReminders, useReminders } from './reminders';
+
+const NOTICE_AFTER_MS = 2000;
+
+async function wake() {
+	await openData();
+	if (!useLanguage.getState().language)
+		await applyLanguage(getProfile()?.locale ?? deviceLanguage());
+}
+
+const snooze = (doses) =>
+	transact((transaction) => {
+		const now = transaction.now.getTime();
+		const reminderSnoozes = currentSnoozes(getDevice().reminderSnoozes, now);
+		for (const { scheduledAt } of doses)
+			reminderSnoozes[scheduledAt] = now + SNOOZE_MINUTES * MINUTE_MS;
+		return patchSingle(transaction, 'device', { reminderSnoozes });
+	});
+
+async function pressButton(button, subject) {
+	const covered = subjectDoses(subject, await readRecords('doseEvents', subjectDays(subject)));
+	if (!covered.length) throw new Error('The reminder’s doses are gone');
+	await (button === 'snooze' ? snooze(covered) : answerDoses(covered, button));
+}
+
+// The system removes a reminder at the tap, so silence would look like success.
+async function reportFailure() {
+	await labelReminders();
+	await schedule(
+		FAILURE_NOTICE_ID,
+		Date.now() + NOTICE_AFTER_MS,
+		t('reminders.text.failureTitle'),
+		t('reminders.text.failureBody'),
+	);
+}
+
+/** Every time that the app is woken, its reminders reach further. */
+async function extendReminders() {
+	// On a full disk there are no new doses, but those that exist still need their reminders.
+	await refreshDoses().catch(() => {});
+	await armReminders();
+}
+
+/** Resolves once everything is saved and armed, after which the system may stop the app. */
+export async function followReminder({ action, kind, subject }) {
+	if (action === 'open') return useReminders.setState({ destination: REMINDER_ROUTES[kind] });
+	await wake();
+	if (action === 'delivered') {
+		// Records that could not be read would lose their reminders, with nobody there to see it.
+		if (useData.getState().damage.length === 0) await extendReminders();
+		return;
+	}
+	await pressButton(action, subject).then(extendReminders, reportFailure);
+}
