@@ -1,0 +1,73 @@
+const { expect, test } = require('@playwright/test');
+
+const { exampleBackup } = require('../scripts/exampleRecords');
+const { openApp } = require('./support/app');
+
+const records = exampleBackup({ days: 120, today: '2027-02-10', seed: 5 });
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+
+test('from Today, a usual symptom takes two taps and no keyboard', async ({ page }) => {
+	await openApp(page, { records });
+	await page.evaluate(() => {
+		window.effort = { taps: 0, textFields: 0 };
+		addEventListener('touchend', () => window.effort.taps++, true);
+		addEventListener('focusin', ({ target }) => {
+			if (target.matches('input, textarea')) window.effort.textFields++;
+		});
+	});
+
+	await button(page, 'Log Pain').tap();
+	await radio(page, 'Severity 6').tap();
+	await expect(page.getByText('Saved: Pain, severity 6.')).toBeVisible();
+	expect(await page.evaluate(() => window.effort)).toEqual({ taps: 2, textFields: 0 });
+
+	await page.reload();
+	await expect(page.getByText(/Logged today: Pain\s6/)).toBeVisible();
+});
+
+test('double taps make one log, and it is charted after a reload', async ({ page }) => {
+	await openApp(page);
+	await button(page, 'Log Fatigue').dblclick();
+	await radio(page, 'Severity 4').dblclick();
+	await page.getByRole('link', { name: 'Symptom charts and history' }).tap();
+	await expect(button(page, /^Fatigue, severity/)).toHaveCount(1);
+
+	await page.getByRole('link', { name: /^Fatigue/ }).tap();
+	await radio(page, '7 days').tap();
+	const chart = page.getByRole('img', { name: /^Fatigue: logged on 1 of 7 days, average 4.0/ });
+	await expect(chart).toBeVisible();
+
+	await button(page, 'Log Fatigue').tap();
+	await radio(page, 'Severity 8').tap();
+	await radio(page, 'Yesterday').tap();
+	await button(page, 'Save').tap();
+	await expect(page.getByText('Saved: Fatigue, severity 8.')).toBeVisible();
+	await page.reload();
+	await expect(
+		page.getByRole('img', { name: /2 of 7 days, average 6.0, highest 8/ }),
+	).toBeVisible();
+});
+
+test('a tap on the chart selects the day under the finger', async ({ page }) => {
+	await openApp(page, { url: `/symptoms/${records.symptomTypes[0].id}`, records });
+	await radio(page, '7 days').tap();
+	await expect(page.getByRole('img', { name: /6 of 7 days/ })).toBeVisible();
+	const plot = page.getByTestId('plot');
+	const { width } = await plot.boundingBox();
+	await plot.tap({ position: { x: (width * 2.5) / 7, y: 60 } });
+	await expect(page.getByText('Saturday 6 February', { exact: true })).toBeVisible();
+
+	await button(page, 'Next day').tap();
+	await page.getByRole('link', { name: 'Open this day in the Journal' }).tap();
+	await expect(page).toHaveURL('/day/2027-02-07');
+});
+
+test('the chart fades in, unless Reduce Motion is on', async ({ page }) => {
+	const fader = page.getByTestId('plot').locator('svg').first().locator('..');
+	await openApp(page, { url: `/symptoms/${records.symptomTypes[0].id}`, records });
+	await expect(fader).toHaveCSS('animation-duration', '0.18s');
+	await page.emulateMedia({ reducedMotion: 'reduce' });
+	await page.reload();
+	await expect(fader).toHaveCSS('animation-name', 'none');
+});

@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react';
+
+import { loggedDays, severityPoints } from '@/lib/symptoms/days';
+import { periodBefore, severityFigures } from '@/lib/symptoms/figures';
+import { overlayMarks } from '@/lib/symptoms/overlays';
+import { useNow } from './useClock';
+import { useRecords } from './useRecords';
+
+/**
+ * All that one symptom's chart shows: `{ range, logs, points, figures, before, marks }`. Null until
+ * the records are loaded; while those of another range load, the last chart stays.
+ */
+export function useSymptomChart(symptomTypeId, range) {
+	const bothPeriods = { from: periodBefore(range).from, to: range.to };
+	const logs = useRecords('symptomLogs', bothPeriods);
+	const clearDays = useRecords('clearDays', bothPeriods);
+	const doses = useRecords('doseEvents', range);
+	const medicines = useRecords('medicines');
+	const now = useNow();
+	const episodes = useRecords('episodes');
+
+	const chart = useMemo(() => {
+		if (!logs || !clearDays || !doses || !episodes) return null;
+		const days = loggedDays({ logs, clearDays }, range);
+		const daysBefore = loggedDays({ logs, clearDays }, periodBefore(range));
+		const points = severityPoints(days, symptomTypeId);
+		return {
+			range,
+			logs: logs.filter((log) => log.symptomTypeId === symptomTypeId),
+			points,
+			figures: severityFigures(points),
+			before: severityFigures(severityPoints(daysBefore, symptomTypeId)),
+			marks: overlayMarks({ days, doses, medicines, episodes }, range, now),
+		};
+	}, [symptomTypeId, range, logs, clearDays, doses, medicines, episodes, now]);
+
+	const [last, setLast] = useState(chart);
+	if (chart && chart !== last) setLast(chart);
+	return chart ?? last;
+}
