@@ -1,4 +1,6 @@
+import { daysBetween, shiftDay } from './days';
 import { groupInto, sortedBy } from './lists';
+import { joined } from './records';
 import { nameKey } from './text';
 
 /** `high`, `low` or null. The limits themselves are in range, and either may be missing. */
@@ -24,11 +26,56 @@ const withUnit = (text, unit) => (unit ? `${text}\u00a0${unit}` : text);
 
 /** The number with its unit, the written result, or both. Empty if it has neither. */
 export const resultText = ({ value, textValue, unit }, format) =>
-	[value != null && withUnit(format.number(value), unit), textValue].filter(Boolean).join(' · ');
+	joined(value != null && withUnit(format.number(value), unit), textValue);
 
 /** The reference range in words, or null without one. */
 export function rangeText({ refLow, refHigh }, { t, format }) {
 	if (refLow == null && refHigh == null) return null;
 	const sides = refLow == null ? 'upTo' : refHigh == null ? 'from' : 'between';
 	return t(`labs.range.${sides}`, { low: format.number(refLow), high: format.number(refHigh) });
+}
+
+const SHORTEST_CHART_DAYS = 30;
+
+/**
+ * What to plot for one series, given newest first; null when it has no numbers. The band is the
+ * newest range on record, since laboratories change theirs.
+ */
+export function labChart(results) {
+	const numeric = results.filter(({ value }) => value != null);
+	if (!numeric.length) return null;
+	const points = numeric.map(({ date, value }) => ({ day: date, value })).reverse();
+	const [first, last] = [points[0].day, points.at(-1).day];
+	const length = daysBetween(first, last);
+	const margin = Math.ceil(Math.max(length / 25, (SHORTEST_CHART_DAYS - length) / 2));
+	const ranged = numeric.find(({ refLow, refHigh }) => refLow != null || refHigh != null);
+	return {
+		points,
+		range: { from: shiftDay(first, -margin), to: shiftDay(last, margin) },
+		band: ranged && { low: ranged.refLow, high: ranged.refHigh },
+		latest: numeric[0],
+	};
+}
+
+/** The chart in words: its latest result, how far the results spread, and the shaded range. */
+export function labChartSummary({ points, band, latest }, { t, format }) {
+	const values = points.map(({ value }) => value);
+	const flag = labFlag(latest);
+	const range = band && rangeText({ refLow: band.low, refHigh: band.high }, { t, format });
+	const sentences = [
+		t(`labs.summary.${flag ?? 'latest'}`, {
+			name: latest.name,
+			result: withUnit(format.number(latest.value), latest.unit),
+			date: format.day(latest.date),
+		}),
+		values.length > 1 &&
+			t('labs.summary.spread', {
+				results: values.length,
+				since: format.day(points[0].day),
+				lowest: format.number(Math.min(...values)),
+				highest: format.number(Math.max(...values)),
+			}),
+		range && t('labs.summary.band', { range }),
+	];
+	return sentences.filter(Boolean).join(' ');
 }

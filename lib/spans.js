@@ -1,11 +1,16 @@
 // Episodes and hospital stays are spans: each has a `day`, and a `lastDay` unless it is ongoing.
 import { instantAt } from './days';
+import { sortedBy } from './lists';
 
 export const isOngoing = (span) => !span.lastDay;
 
 /** The spans that overlap `{ from, to }`, both inclusive. An ongoing one has no end. */
 export const spansInRange = (spans, { from, to }) =>
 	spans.filter((span) => span.day <= to && (isOngoing(span) || span.lastDay >= from));
+
+/** Ongoing spans first, then the most recently started. */
+export const currentFirst = (spans) =>
+	sortedBy(spans, (span) => `${Number(isOngoing(span))}${span.day}`, { descending: true });
 
 const earlier = (a, b) => (a < b ? a : b);
 const later = (a, b) => (a > b ? a : b);

@@ -1,0 +1,22 @@
+import { Note } from '@/components/records/Note';
+import { Badge } from '@/components/ui/badge';
+import { Row } from '@/components/ui/row';
+import { useFormat } from '@/hooks/useFormat';
+import { useLinked } from '@/hooks/useLinked';
+import { whenText } from '@/lib/care/appointments';
+import { excerpt } from '@/lib/journal/excerpt';
+import { joined } from '@/lib/records';
+
+export function QuestionRow({ record, onPress }) {
+	const format = useFormat();
+	const appointment = useLinked('appointments', record.appointmentId);
+	const doctor = useLinked('doctors', appointment?.doctorId);
+	return (
+		<Row title={excerpt(record.text)} onPress={onPress}>
+			{appointment && (
+				<Badge icon="calendar" label={joined(whenText(appointment, format), doctor?.name)} />
+			)}
+			<Note text={record.answer} />
+		</Row>
+	);
+}
