@@ -78,7 +78,7 @@ export const doseEventSchema = record({
 	/** The plan's clock time. With the medicine and the day, it identifies the dose. */
 	slot: optional(time),
 	/** The amount as it was then. */
-	dose: optionalText(NAME_LIMIT),
+	dose: optional(text(NAME_LIMIT)),
 	status: oneOf(DOSE_STATUSES),
 	/** When it was taken or answered. A missed dose without it is "not recorded". */
 	actedAt: optional(instant),

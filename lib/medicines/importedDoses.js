@@ -35,9 +35,10 @@ function completeDoses(medicine, doses, now) {
 		dose.day ? dose : { ...dose, day: dayFor(medicine, dose, now) },
 	);
 	const slots = matchSlots(medicine, dated);
-	return dated.map((dose) => {
+	return dated.map((dose, index) => {
 		const slotted = slots.has(dose) ? { ...dose, slot: slots.get(dose) } : dose;
-		const amount = !dose.dose && nearestStep(medicine, dose.day).dose;
+		// A dose that came with its day was written by the app, and had no amount then.
+		const amount = !dose.dose && !doses[index].day && nearestStep(medicine, dose.day).dose;
 		return amount ? { ...slotted, dose: amount } : slotted;
 	});
 }
