@@ -6,7 +6,8 @@ export const NAME_LIMIT = 200;
 export const TEXT_LIMIT = 10_000;
 
 const DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
-const INSTANT = /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const INSTANT =
+	/^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?)(?:Z|([+-]\d\d)(?::?(\d\d))?)$/;
 
 const missingOr = (key, values) => ({
 	error: ({ input }) =>
@@ -79,8 +80,13 @@ export const time = z
 	.string(missingOr('errors.notTime'))
 	.check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, missingOr('errors.notTime')));
 
-const isRealInstant = (value) =>
-	isRealDay(INSTANT.exec(value)?.[1]) && !Number.isNaN(Date.parse(value));
+/** NaN unless it is real. It is respelled first, since engines differ on `+0100` and on a space. */
+function millisecondsOf(value) {
+	const [, date, clock, hours = '+00', minutes = '00'] = INSTANT.exec(value) ?? [];
+	return isRealDay(date) ? Date.parse(`${date}T${clock}${hours}:${minutes}`) : NaN;
+}
+
+const isRealInstant = (value) => !Number.isNaN(millisecondsOf(value));
 
 /** Read with any offset and kept in UTC, so that instants compare as text. */
 export const instant = z.pipe(
@@ -88,7 +94,7 @@ export const instant = z.pipe(
 		.string(missingOr('errors.notInstant'))
 		.check(z.refine(isRealInstant, missingOr('errors.notInstant'))),
 	z.transform((value) =>
-		value.length === 24 && value.endsWith('Z') ? value : new Date(value).toISOString(),
+		value[10] === 'T' && value[23] === 'Z' ? value : new Date(millisecondsOf(value)).toISOString(),
 	),
 );
 
