@@ -5,6 +5,9 @@ function onState(matches, listener) {
 	return () => subscription.remove();
 }
 
-/** Both return the function that stops listening. */
+export const isInForeground = () => AppState.currentState === 'active';
+
+/** Each returns the function that stops listening. */
 export const onForeground = (listener) => onState((state) => state === 'active', listener);
 export const onLeavingForeground = (listener) => onState((state) => state !== 'active', listener);
+export const onBackground = (listener) => onState((state) => state === 'background', listener);

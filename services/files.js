@@ -3,6 +3,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { inSystemDialog } from './systemDialog';
+
 const OUTBOX = 'Outbox';
 
 // The other two are where expo-print and expo-document-picker leave their files.
@@ -11,7 +13,7 @@ const CACHE_FOLDERS = [OUTBOX, 'Print', 'DocumentPicker'];
 /** The share sheet does not say whether the file was saved or the sheet dismissed. */
 export const SHARING_CAN_BE_CANCELLED = true;
 
-export const shareFile = (uri, mimeType) => shareAsync(uri, { mimeType });
+export const shareFile = (uri, mimeType) => inSystemDialog(() => shareAsync(uri, { mimeType }));
 
 /** The file stays until the next sweep, since the receiving app may read it later. */
 export async function shareTextFile({ name, text, mimeType }) {
@@ -23,7 +25,7 @@ export async function shareTextFile({ name, text, mimeType }) {
 
 /** The `{ size, readText() }` of a file of any type that the user picks, or null. */
 export async function pickFile() {
-	const { canceled, assets } = await getDocumentAsync();
+	const { canceled, assets } = await inSystemDialog(getDocumentAsync);
 	if (canceled) return null;
 	const file = new File(assets[0].uri);
 	return { size: file.size, readText: () => file.text() };

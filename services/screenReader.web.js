@@ -15,3 +15,6 @@ export function announce(text) {
 
 /** The browser reads live regions itself. */
 export function announceLiveText() {}
+
+/** A browser has no app lock. */
+export function muteAnnouncements() {}

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 
 import { PALETTES } from '@/constants/palette';
 import { SchemeContext } from '@/hooks/useColors';
+import { useConcealment } from '@/hooks/useConcealment';
 import { useOverlays } from '@/store/overlays';
 import { lazyComponent } from './lazy';
 import { noteTouch } from './message-bar';
 
 const ConfirmDialog = lazyComponent(() => import('./confirm-dialog'));
+const LockScreen = lazyComponent(() => import('@/components/lock/LockScreen'));
 
 const variablesOf = (palette) =>
 	vars(
@@ -17,11 +19,17 @@ const variablesOf = (palette) =>
 	);
 const VARIABLES = { light: variablesOf(PALETTES.light), dark: variablesOf(PALETTES.dark) };
 
-/** The base of each window, the app's or a sheet's: it sets the colours and hosts confirmations. */
+const CONCEALED = { opacity: 0 };
+
+/**
+ * The base of each window, the app's or a sheet's: it sets the colours and hosts confirmations.
+ * Under the app lock its children stay mounted, so that what was typed survives.
+ */
 export function Layer({ isTopmost, children }) {
 	const hostName = useId();
 	const [container, setContainer] = useState(null);
 	const question = useOverlays((overlays) => overlays.question);
+	const { isConcealed, isLocked } = useConcealment();
 	return (
 		<View
 			ref={setContainer}
@@ -29,8 +37,16 @@ export function Layer({ isTopmost, children }) {
 			className="flex-1 bg-background"
 			onTouchStart={noteTouch}
 		>
-			<View className="w-full max-w-[600px] flex-1 self-center">{children}</View>
-			{isTopmost && question && (
+			<View
+				collapsable={false}
+				aria-hidden={isConcealed}
+				style={isConcealed ? CONCEALED : undefined}
+				className="w-full max-w-[600px] flex-1 self-center"
+			>
+				{children}
+			</View>
+			{isTopmost && isLocked && <LockScreen />}
+			{isTopmost && question && !isConcealed && (
 				<ConfirmDialog question={question} hostName={hostName} container={container} />
 			)}
 			<PortalHost name={hostName} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useConcealment } from '@/hooks/useConcealment';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
 import { registerSheet } from '@/store/overlays';
 import { Button, IconButton } from './button';
@@ -22,6 +23,7 @@ export function Sheet({ title, onClose, onSave, scrolls = true, children }) {
 	const { t } = useTranslation();
 	const { top, bottom } = useSafeAreaInsets();
 	const isStill = useReduceMotion() || Platform.OS === 'web';
+	const { isConcealed } = useConcealment();
 	const [openedAt] = useState(Date.now);
 	const scroller = useRef(null);
 	const content = useRef(null);
@@ -34,12 +36,12 @@ export function Sheet({ title, onClose, onSave, scrolls = true, children }) {
 
 	return (
 		<Modal
-			aria-label={title}
+			aria-label={isConcealed ? undefined : title}
 			animationType={isStill ? 'none' : 'slide'}
 			presentationStyle="pageSheet"
 			statusBarTranslucent
 			navigationBarTranslucent
-			onRequestClose={onClose}
+			onRequestClose={() => isConcealed || onClose()}
 		>
 			<Layer isTopmost>
 				{/* An iOS page sheet already starts below the status bar. */}
