@@ -103,6 +103,8 @@ export function closeData() {
 	});
 }
 
+export const reopenData = () => closeData().then(openData);
+
 /**
  * Runs `work(transaction)` and commits what it wrote, wholly or not at all. Rejects if that fails.
  * Inside `work`, read through the transaction: calling this again there would wait for ever.
@@ -121,6 +123,8 @@ export function transact(work, options) {
 	});
 	// Old pages that cannot be removed now go after a later commit, or at the next launch.
 	enqueue(() => recordStore?.tidy());
+	// The leftovers that were spared beside damaged values go with them.
+	if (options?.dropsDamaged) enqueue(() => result.then(() => recordStore.sweep()));
 	return result.then(({ value, changed }) => {
 		if (changed.length) commitListeners.forEach((listener) => listener(changed));
 		return value;

@@ -1,4 +1,5 @@
 import { onForeground } from '@/services/appState';
+import { sweepCachedFiles } from '@/services/files';
 import { deviceLanguage } from '@/services/region';
 import { readClock, startClock } from './clock';
 import { openData, useData } from './data';
@@ -25,6 +26,6 @@ export function startApp() {
 		followProfileLanguage(),
 		followDeviceZone(),
 	];
-	openData();
+	openData().then(sweepCachedFiles);
 	return () => stops.forEach((stop) => stop());
 }

@@ -21,6 +21,12 @@ export class StorageError extends Error {
 export const pageKey = (collection, shelf, serial) =>
 	`${PAGE_PREFIX}${collection}/${shelf}/${serial}`;
 
+/** The `collection` and `serial` that a page's key was made from. */
+export function placeOfPage(key) {
+	const [collection, , serial] = key.slice(PAGE_PREFIX.length).split('/');
+	return { collection, serial: Number(serial) };
+}
+
 export const isPageKey = (key) => key.startsWith(PAGE_PREFIX);
 
 /** `pages` is collection → shelf → serials. `kept` lists damaged values that stay untouched. */
