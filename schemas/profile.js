@@ -9,6 +9,7 @@ import {
 	time,
 	wholeNumber,
 } from './fields';
+import * as z from './zod';
 
 export const profileSchema = record({
 	displayName: optionalText(NAME_LIMIT),
@@ -20,3 +21,5 @@ export const profileSchema = record({
 	journalReminderTime: optional(time),
 	namesInReminders: optional(flag),
 });
+
+export const nameFormSchema = z.object({ displayName: profileSchema.shape.displayName });

@@ -13,9 +13,9 @@ const StorageProblem = lazyComponent(() => import('@/components/backup/StoragePr
 export function RecordsGate({ children }) {
 	const { t } = useTranslation();
 	const status = useData((state) => state.status);
-	const damageCount = useData((state) => state.damage.length);
+	const damage = useData((state) => state.damage);
 	const hasProfile = useData((state) => Boolean(selectProfile(state)));
-	const [acceptedDamageCount, acceptDamage] = useState(0);
+	const [acceptedKeys, accept] = useState([]);
 
 	if (status === 'opening') return null;
 	if (status === 'waiting') {
@@ -23,8 +23,8 @@ export function RecordsGate({ children }) {
 			<EmptyState icon="copy" title={t('common.otherTabTitle')} text={t('common.otherTabText')} />
 		);
 	}
-	if (status === 'failed' || damageCount > acceptedDamageCount) {
-		return <StorageProblem onContinue={() => acceptDamage(damageCount)} />;
+	if (status === 'failed' || damage.some(({ key }) => !acceptedKeys.includes(key))) {
+		return <StorageProblem onContinue={() => accept(damage.map(({ key }) => key))} />;
 	}
 	return hasProfile ? children : <Onboarding />;
 }

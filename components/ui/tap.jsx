@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 import { cn } from '@/lib/cn';
 import { showFailure } from '@/store/messages';
 
-const DOUBLE_TAP_MS = 600;
+export const DOUBLE_TAP_MS = 600;
 
 /**
  * Every control is one of these. With `href` it is a link. When `onPress` returns a promise, a

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/ui/choice';
+import { useFormat } from '@/hooks/useFormat';
+import { SIDES } from '@/lib/backup/clashes';
+
+/** Asks which side's medicine stays active, showing each one's plan. */
+export function ClashField({ clash, value, onChange, showsError }) {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const planText = ({ dose, times }) =>
+		[dose, ...times.map(format.time)].filter(Boolean).join(', ');
+	return (
+		<ChoiceField
+			fills
+			label={t('backup.clash.question', { name: clash.device[0].name })}
+			hint={t('backup.clash.hint')}
+			options={SIDES.map((side) => ({
+				value: side,
+				label: t(`backup.clash.${side}`, { plan: clash[side].map(planText).join('; ') }),
+			}))}
+			value={value}
+			onChange={onChange}
+			error={showsError && !value && t('backup.clash.needed')}
+		/>
+	);
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/sheet';
+import { DOUBLE_TAP_MS } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { useProgress } from '@/hooks/useProgress';
+import { exportBackup } from '@/store/backupExport';
+import { mergeBackup, replaceWithBackup } from '@/store/backupImport';
+import { BackupContents } from './BackupContents';
+import { ClashField } from './ClashField';
+import { Progress } from './Progress';
+
+/** Replace comes back where the question about the file was, so a double tap must be over first. */
+async function exportThenPause(onProgress) {
+	await exportBackup(onProgress);
+	await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+}
+
+/** What a checked backup holds, and the choice between merging it and replacing with it. */
+export function ImportSheet({ preview, onClose }) {
+	const { t } = useTranslation();
+	const { progress, track } = useProgress();
+	const [choices, setChoices] = useState(new Map());
+	const [showsErrors, showErrors] = useState(false);
+	const { clashes, lostCount } = preview;
+
+	const run = (task) => track(t('backup.importing'), task).then(onClose);
+
+	function merge() {
+		showErrors(true);
+		if (!clashes.every(({ key }) => choices.has(key))) return;
+		return run((onProgress) => mergeBackup(preview, choices, onProgress));
+	}
+
+	if (progress) {
+		return (
+			<Sheet title={t('backup.import')} onClose={() => {}}>
+				<Progress {...progress} />
+			</Sheet>
+		);
+	}
+	return (
+		<Sheet title={t('backup.import')} onClose={onClose}>
+			<BackupContents {...preview} />
+			<Card>
+				<Text>{t('backup.mergeText')}</Text>
+				{clashes.map((clash) => (
+					<ClashField
+						key={clash.key}
+						clash={clash}
+						value={choices.get(clash.key)}
+						onChange={(side) => setChoices(new Map(choices).set(clash.key, side))}
+						showsError={showsErrors}
+					/>
+				))}
+				<Button label={t('backup.merge')} onPress={merge} />
+			</Card>
+			<Card>
+				<Text>{t('backup.replaceText')}</Text>
+				<Text variant="strong" tone={lostCount ? 'destructive' : 'foreground'}>
+					{lostCount ? t('backup.lost', { count: lostCount }) : t('backup.nothingLost')}
+				</Text>
+				{lostCount > 0 && (
+					<Button
+						variant="secondary"
+						icon="upload"
+						label={t('backup.exportFirst')}
+						onPress={() => track(t('backup.exporting'), exportThenPause)}
+					/>
+				)}
+				<Button
+					variant={lostCount ? 'destructive' : 'secondary'}
+					className={lostCount > 0 && 'mt-3'}
+					label={t('backup.replace')}
+					onPress={() => run((onProgress) => replaceWithBackup(preview, onProgress))}
+				/>
+			</Card>
+		</Sheet>
+	);
+}
