@@ -9,7 +9,7 @@ import { entryTime } from '@/lib/journal/entries';
 import { EntryHead, EntryTags } from './EntryParts';
 
 /** An entry in full, to be read. */
-export function DayEntry({ entry, onEdit }) {
+export function DayEntry({ entry, onEdit, onAsk }) {
 	const { t } = useTranslation();
 	const time = useFormat().time(entryTime(entry));
 	const text = entry.text.trim();
@@ -26,6 +26,15 @@ export function DayEntry({ entry, onEdit }) {
 					aria-label={t('journal.day.editAt', { time })}
 					onPress={() => onEdit({ entry })}
 				/>
+				{text !== '' && (
+					<Button
+						variant="plain"
+						icon="help-circle"
+						label={t('journal.day.ask')}
+						aria-label={t('journal.day.askAt', { time })}
+						onPress={() => onAsk(text)}
+					/>
+				)}
 			</View>
 		</Card>
 	);

@@ -8,6 +8,7 @@ import { DayDoses } from '@/components/doses/DayDoses';
 import { DaySymptoms } from '@/components/symptoms/DaySymptoms';
 import { AddButton } from '@/components/ui/button';
 import { Loading } from '@/components/ui/empty-state';
+import { lazyComponent } from '@/components/ui/lazy';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Stepper } from '@/components/ui/stepper';
@@ -23,12 +24,15 @@ import { DayEntry } from './DayEntry';
 import { DraftRows } from './DraftRows';
 import { LazyEntrySheet } from './LazyEntrySheet';
 
+const QuestionSheet = lazyComponent(() => import('@/components/care/QuestionSheet'));
+
 function DayPage({ day }) {
 	const { t } = useTranslation();
 	const format = useFormat();
 	const today = useToday();
 	const entries = useRecords('journalEntries', { from: day, to: day });
 	const [editing, edit] = useState(null);
+	const [questionText, ask] = useState(null);
 
 	function step(count) {
 		const next = shiftDay(day, count);
@@ -54,7 +58,7 @@ function DayPage({ day }) {
 				{!entries && <Loading />}
 				{entries?.length === 0 && <Notice icon="book-open" text={t('journal.day.empty')} />}
 				{oldestFirst(entries ?? []).map((entry) => (
-					<DayEntry key={entry.id} entry={entry} onEdit={edit} />
+					<DayEntry key={entry.id} entry={entry} onEdit={edit} onAsk={ask} />
 				))}
 				<DayDoses day={day} />
 				<DaySymptoms day={day} />
@@ -62,6 +66,7 @@ function DayPage({ day }) {
 			</ScreenScroll>
 			{day <= today && <AddButton label={t('journal.day.add')} onPress={() => edit({ day })} />}
 			{editing && <LazyEntrySheet {...editing} onClose={() => edit(null)} />}
+			{questionText && <QuestionSheet initialText={questionText} onClose={() => ask(null)} />}
 		</Screen>
 	);
 }

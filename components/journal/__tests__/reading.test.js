@@ -82,9 +82,27 @@ test('the calendar speaks each day’s mood and leads to a page that steps by da
 	expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
 });
 
+test('a day with nothing written still shows its other records', async () => {
+	const startedAt = instantAt('2020-03-03', '10:00');
+	await open('/day/2020-03-03', {
+		symptomTypes: [{ id: 'pain', name: 'Knee pain', archived: false }],
+		symptomLogs: [
+			{ symptomTypeId: 'pain', severity: 6, startedAt, day: '2020-03-03', triggerIds: [] },
+		],
+	});
+	expect(await screen.findByText(/Knee pain/)).toBeOnTheScreen();
+});
+
 test('an address that is no day leads to the Journal', async () => {
 	await open('/day/2027-02-31');
 	expect(await screen.findByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
+});
+
+test('an entry starts a question for the care team', async () => {
+	await open('/day/2027-02-09');
+	await press(/^Ask the care team/);
+	await press('Save');
+	expect(await stored('questions')).toMatchObject([{ text: 'Legs heavy after the walk' }]);
 });
 
 test('trends are named by their facts, over the chosen period', async () => {
