@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/ui/form';
@@ -11,8 +11,8 @@ import { countLinked, deleteWithLinks } from '@/store/records';
 
 /** The form rechecks only the field that changed, but a new start can mend an error on the end. */
 function RecheckAll() {
-	const { trigger, formState } = useFormContext();
-	const { isSubmitted } = formState;
+	const { trigger } = useFormContext();
+	const { isSubmitted } = useFormState();
 	const values = useWatch();
 	useEffect(() => {
 		if (isSubmitted) trigger();
