@@ -22,7 +22,11 @@ export const newestFirst = (tests) => sortedBy(tests, ({ date }) => date).revers
 export const latestResults = (tests) =>
 	[...groupInto(newestFirst(tests), seriesKey).values()].map(([latest]) => latest);
 
-const withUnit = (text, unit) => (unit ? `${text}\u00a0${unit}` : text);
+/** A unit such as 10^9/L gets a times sign, or it would read as part of the number. */
+function withUnit(text, unit) {
+	if (!unit) return text;
+	return `${text}\u00a0${/^\d/.test(unit) ? '×\u00a0' : ''}${unit}`;
+}
 
 /** The number with its unit, the written result, or both. Empty if it has neither. */
 export const resultText = ({ value, textValue, unit }, format) =>

@@ -34,7 +34,13 @@ export function WaterCounter() {
 	return (
 		<View className="gap-3">
 			<View className="flex-row items-center gap-2">
-				<Text className="flex-1 font-medium">{progress(total)}</Text>
+				{/* On two lines, so that a longer total never wraps and moves the button. */}
+				<View className="flex-1">
+					<Text variant="heading">{volume(total)}</Text>
+					<Text variant="small" tone="muted">
+						{t('habits.water.ofGoal', { goal: volume(hydrationGoalMl) })}
+					</Text>
+				</View>
 				<View className="w-6">
 					{total >= hydrationGoalMl && <Icon name="check-circle" tone="success" />}
 				</View>
@@ -49,7 +55,7 @@ export function WaterCounter() {
 					icon="rotate-ccw"
 					label={t('habits.water.removeLast')}
 					disabled={!drinks.length}
-					className="min-h-14 w-14 rounded-lg border border-separator"
+					className="min-h-14 w-14 rounded-lg border border-outline"
 					onPress={() => change(removeLastDrink)}
 				/>
 				<Button

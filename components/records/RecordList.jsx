@@ -31,6 +31,8 @@ export function RecordList({ kind, sections, template, canAdd = true, ...list })
 		<>
 			<ScreenList
 				data={items}
+				// These cards are tall, so fewer fill the first screen.
+				initialNumToRender={5}
 				renderItem={({ item }) =>
 					item.section ? (
 						<SectionTitle>{t(`${strings}.${item.section}`)}</SectionTitle>

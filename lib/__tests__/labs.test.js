@@ -1,4 +1,4 @@
-import { labChart, labFlag, latestResults } from '../labs';
+import { labChart, labFlag, latestResults, resultText } from '../labs';
 
 test.each([
 	[{ value: 1, refLow: 1, refHigh: 4 }, null],
@@ -11,6 +11,12 @@ test.each([
 	[{ value: 99 }, null],
 	[{ textValue: 'negative', refLow: 1 }, null],
 ])('%j is flagged %s', (result, flag) => expect(labFlag(result)).toBe(flag));
+
+test('a unit that starts with a digit is kept apart from the value', () => {
+	const format = { number: String };
+	expect(resultText({ value: 1, unit: '10^9/L' }, format)).toMatch(/^1\s×\s10\^9\/L$/);
+	expect(resultText({ value: 0, unit: 'g/L' }, format)).toMatch(/^0\sg\/L$/);
+});
 
 test('results are grouped by name and unit, whatever the spelling of the name', () => {
 	const latest = latestResults([

@@ -4,24 +4,26 @@ import { readRecords } from '@/store/data';
 import { getProfile } from '@/store/profile';
 import { launchApp, press, returnAt, type } from '@/testing/app';
 
+const water = () => screen.getByRole('progressbar', { name: 'Water today' });
+
 test('the first drink creates the habit, a drink can be undone, and midnight resets the total', async () => {
 	await launchApp();
 	expect(await readRecords('habits')).toEqual([]);
 	await press('+250 ml of water');
 	await press('+250 ml of water');
-	expect(screen.getByText('500 ml of 2,000 ml')).toBeOnTheScreen();
+	expect(water()).toHaveAccessibilityValue({ text: '500 ml of 2,000 ml' });
 	await press('Remove last drink');
 	expect(await readRecords('habits')).toMatchObject([{ isHydration: true }]);
 
 	await returnAt('2027-02-11T00:01');
-	expect(screen.getByText('0 ml of 2,000 ml')).toBeOnTheScreen();
+	expect(water()).toHaveAccessibilityValue({ text: '0 ml of 2,000 ml' });
 	expect(await readRecords('habitLogs')).toMatchObject([{ date: '2027-02-10', amount: 250 }]);
 });
 
 test('ounces are shown but ml are stored, and a goal left alone does not drift', async () => {
 	await launchApp({ url: '/habits', profile: { unitVolume: 'oz' } });
 	await press('+8.5 oz of water');
-	expect(screen.getByText('8.5 oz of 67.6 oz')).toBeOnTheScreen();
+	expect(water()).toHaveAccessibilityValue({ text: '8.5 oz of 67.6 oz' });
 	await press(/Hydration goal/);
 	await press('Save');
 	expect(getProfile().hydrationGoalMl).toBe(2000);
