@@ -1,6 +1,7 @@
 import { mergeMedicines } from './clashes';
 import { byCollection } from './format';
 import { mergeDoses } from './mergeDoses';
+import { withStandIns } from './standIns';
 import { mergeById, unite, UNITED } from './unite';
 
 /** The device's records and a file's as one set. Merging the same file again changes nothing. */
@@ -11,10 +12,12 @@ export function mergeRecords(stored, imported, { choices, now, t }) {
 		medicines: mergeMedicines(stored.medicines, imported.medicines, { choices, now }),
 		doseEvents: mergeDoses(stored, imported),
 	};
-	return UNITED.reduce(
+	const united = UNITED.reduce(
 		(merged, collection) => unite(merged, collection, { held: stored[collection], t }),
 		byCollection(
 			(collection) => special[collection] ?? mergeById(stored[collection], imported[collection]),
 		),
 	);
+	// Damage on the device may have taken records that the file does not have either.
+	return withStandIns(united, { now, t });
 }

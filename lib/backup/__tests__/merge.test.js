@@ -158,6 +158,13 @@ test('same-named types and triggers unite, with one hydration habit, and all tha
 	});
 });
 
+test('a log whose type was lost to damage gets a stand-in, until a backup brings the real one', () => {
+	const mended = merge({ symptomLogs: [{ id: 'log', symptomTypeId: 'ab12', triggerIds: [] }] }, {});
+	expect(mended.symptomTypes).toEqual([{ id: 'ab12', name: 'Recovered ab12', archived: false }]);
+	const symptomTypes = [{ id: 'ab12', name: 'Pain', updatedAt: EARLY }];
+	expect(merge(mended, { symptomTypes }).symptomTypes).toEqual(symptomTypes);
+});
+
 describe('two medicines of one name', () => {
 	const here = dailyMedicine('here', { name: 'Baclofen' });
 	const there = dailyMedicine('there', { name: 'baclofen', updatedAt: '2030-01-01T00:00:00.000Z' });
