@@ -1,27 +1,16 @@
 // No screen is mounted here: each event finds the app as the system wakes it, with nothing loaded.
 import { FAILURE_NOTICE_ID } from '@/constants/reminders';
 import { disk } from '@/testing/asyncStorage';
+import { dosesOn, medicineRecord } from '@/testing/medicines';
 import { seedRecords } from '@/testing/records';
 import { notifications } from '@/testing/reminders';
-import { closeData, openData, readRecords } from '../data';
+import { closeData, openData } from '../data';
 import { answerDoses } from '../doses';
 import { useLanguage } from '../language';
 import { followReminder } from '../reminderActions';
 import '../reminderHandlers';
 
-const medicine = (name, fields) => ({
-	id: name,
-	name,
-	dose: '10 mg',
-	form: 'tablet',
-	scheduleType: 'daily',
-	times: ['08:00'],
-	weekdays: [],
-	startDate: '2027-02-10',
-	remindersOn: true,
-	active: true,
-	...fields,
-});
+const medicine = (name, fields) => medicineRecord({ id: name, name, remindersOn: true, ...fields });
 
 const wake = () => followReminder({ action: 'delivered' });
 
@@ -45,7 +34,7 @@ async function reminderFor(medicines, profile) {
 async function storedDoses() {
 	await closeData();
 	await openData();
-	return readRecords('doseEvents', { from: '2027-02-10', to: '2027-02-10' });
+	return dosesOn('2027-02-10');
 }
 
 test.each(['taken', 'skipped'])(
