@@ -1,7 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-	input: './global.css',
-	inlineRem: 16,
-});
+const config = getDefaultConfig(__dirname);
+// The browser's inference engine is served as an asset. No phone bundle imports it.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,1 +1,16 @@
-export const PremiumSettings = () => null;
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
+
+const restore = async () => (await import('./entry')).restorePurchases();
+
+export function PremiumSettings() {
+	const { t } = useTranslation();
+	return (
+		<RowGroup>
+			<Row icon="star" title={t('common.places.paywall')} href="/paywall" />
+			<Row icon="rotate-ccw" title={t('premium.restore')} onPress={restore} />
+		</RowGroup>
+	);
+}
