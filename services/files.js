@@ -7,8 +7,8 @@ import { inSystemDialog } from './systemDialog';
 
 const OUTBOX = 'Outbox';
 
-// The other two are where expo-print and expo-document-picker leave their files.
-const CACHE_FOLDERS = [OUTBOX, 'Print', 'DocumentPicker'];
+// The others are where expo-print, expo-document-picker and the model's download leave their files.
+const CACHE_FOLDERS = [OUTBOX, 'Print', 'DocumentPicker', 'Download'];
 
 /** The share sheet does not say whether the file was saved or the sheet dismissed. */
 export const SHARING_CAN_BE_CANCELLED = true;
@@ -31,7 +31,7 @@ export async function pickFile() {
 	return { size: file.size, readText: () => file.text() };
 }
 
-/** Removes every export, PDF and picked copy. */
+/** Removes every export, PDF, picked copy and unfinished download. */
 export function sweepCachedFiles() {
 	for (const name of CACHE_FOLDERS) {
 		const folder = new Directory(Paths.cache, name);
