@@ -1,0 +1,3 @@
+import { lazyComponent } from '@/components/ui/lazy';
+
+export default lazyComponent(() => import('@/components/medicines/MedicineScreen'));

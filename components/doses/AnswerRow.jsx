@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Tap } from '@/components/ui/tap';
+import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/useDoses';
+import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
+import { doseTitle } from '@/lib/medicines/wording';
+import { DoseStatus } from './DoseStatus';
+
+const UNSEEN = { opacity: 0, pointerEvents: 'none' };
+
+/** "Baclofen 10 mg, 14:00" */
+export const doseName = ({ medicine, dose }, { format }) =>
+	`${doseTitle(medicine, dose.dose)}, ${format.time(slotOf(dose))}`;
+
+/**
+ * Holds a control. Once `isSpent`, the control keeps its room unseen, so that nothing moves and a
+ * second tap finds nothing to press, and `result` shows in its place.
+ */
+export function AnswerSpot({ isSpent, result, children }) {
+	return (
+		<View className="ml-auto max-w-full">
+			<View aria-hidden={isSpent} style={isSpent ? UNSEEN : undefined}>
+				{children}
+			</View>
+			{isSpent && (
+				<View className="absolute inset-0 flex-row items-center justify-end">{result}</View>
+			)}
+		</View>
+	);
+}
+
+/** A dose with Taken and one `other` answer. Once it is answered, its name leads to `onEdit`. */
+export function AnswerRow({ entry, detail, other = 'skipped', isLeading, onAnswer, onEdit }) {
+	const wording = useWording();
+	const { t } = wording;
+	const { dose, medicine } = entry;
+	const isDone = isAnswered(dose);
+	const named = (label) => t('common.labelled', { label, value: doseName(entry, wording) });
+	const isEditable = isDone && Boolean(onEdit);
+	const Name = isEditable ? Tap : View;
+	const editing = isEditable && { 'aria-label': named(t('common.edit')), onPress: onEdit };
+
+	return (
+		<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+			<Name className="min-h-12 shrink grow basis-[6rem] justify-center" {...editing}>
+				<Text variant="strong">{doseTitle(medicine, dose.dose)}</Text>
+				{Boolean(detail) && (
+					<Text variant="small" tone="muted">
+						{detail}
+					</Text>
+				)}
+			</Name>
+			<AnswerSpot isSpent={isDone} result={<DoseStatus status={dose.status} />}>
+				<View className="flex-row flex-wrap justify-end gap-2">
+					{[other, 'taken'].map((status) => (
+						<Button
+							key={status}
+							large
+							variant={status !== 'taken' ? 'plain' : isLeading ? 'primary' : 'secondary'}
+							className={status === 'taken' && 'px-3'}
+							label={t(`doses.status.${status}`)}
+							aria-label={named(t(`doses.status.${status}`))}
+							disabled={isDone}
+							onPress={() => onAnswer(status)}
+						/>
+					))}
+				</View>
+			</AnswerSpot>
+		</View>
+	);
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/useDoses';
+import { canBeMoved, lastSites } from '@/lib/medicines/agenda';
+import { placeOf } from '@/lib/medicines/doseStatus';
+import { isSpacedOut, nearestStep } from '@/lib/medicines/steps';
+import { lastSitesText } from '@/lib/medicines/wording';
+import { doseName } from './AnswerRow';
+
+/** Sites and moving. The line keeps its height whichever of them applies. */
+export function DoseExtras({ entry, onOpen }) {
+	const wording = useWording();
+	const { t } = wording;
+	const { dose, medicine, taken } = entry;
+	const isInjection = medicine.form === 'injection';
+	if (!isInjection && !isSpacedOut(nearestStep(medicine, placeOf(dose).day))) return null;
+
+	const sites = isInjection ? lastSites(taken) : [];
+	const action = (kind, label) => (
+		<Button
+			variant="plain"
+			className="-ml-2"
+			label={label}
+			aria-label={t('common.labelled', { label, value: doseName(entry, wording) })}
+			onPress={() => onOpen({ kind, medicine, dose })}
+		/>
+	);
+	return (
+		<>
+			{sites.length > 0 && (
+				<Text variant="small" tone="muted">
+					{lastSitesText(sites, wording)}
+				</Text>
+			)}
+			<View className="min-h-12 items-start">
+				{canBeMoved(medicine, dose) && action('move', t('doses.move.title'))}
+				{isInjection && dose.status === 'taken' && action('site', t('doses.site'))}
+			</View>
+		</>
+	);
+}

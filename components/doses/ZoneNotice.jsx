@@ -1,0 +1,34 @@
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useLatestDoses, useWording } from '@/hooks/useDoses';
+import { gapToNextDose } from '@/lib/medicines/upcoming';
+import { dueText } from '@/lib/medicines/wording';
+import { updateDevice } from '@/store/profile';
+
+// A few hours more or less mean little to doses that are further apart.
+const LONGEST_GAP_HOURS = 96;
+
+export function ZoneNotice({ medicines }) {
+	const wording = useWording();
+	const { t } = wording;
+	const doses = useLatestDoses(medicines) ?? [];
+	const gaps = medicines.flatMap(({ id, name }) => {
+		const gap = gapToNextDose(doses.filter((dose) => dose.medicineId === id));
+		if (!gap || gap.hours > LONGEST_GAP_HOURS) return [];
+		return t('doses.zone.gap', { name, when: dueText(gap.next, wording), count: gap.hours });
+	});
+
+	return (
+		<Notice
+			icon="globe"
+			title={t('doses.zone.title')}
+			text={[t('doses.zone.text'), ...gaps].join('\n')}
+		>
+			<Button
+				variant="secondary"
+				label={t('doses.zone.dismiss')}
+				onPress={() => updateDevice({ zoneChangedAt: undefined })}
+			/>
+		</Notice>
+	);
+}

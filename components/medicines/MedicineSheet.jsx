@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { ChoiceField } from '@/components/ui/choice';
+import { Bound, FormSheet } from '@/components/ui/form';
+import { SwitchField } from '@/components/ui/switch-field';
+import { TextField } from '@/components/ui/text-field';
+import { MEDICINE_FORMS } from '@/constants/medicines';
+import { useWording } from '@/hooks/useDoses';
+import { useRecords } from '@/hooks/useRecords';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { medicineValues } from '@/lib/medicines/formValues';
+import { isAsNeeded } from '@/lib/medicines/steps';
+import { medicineFormSchema } from '@/schemas/medicineForms';
+import { addMedicine, editMedicine } from '@/store/medicines';
+import { showMessage } from '@/store/messages';
+import { confirmNamesake } from './confirmNamesake';
+import { PlanFields } from './PlanFields';
+import { PlanPreview } from './PlanPreview';
+
+/** Adds a medicine, or edits `medicine`. */
+export default function MedicineSheet({ medicine, onClose }) {
+	const wording = useWording();
+	const { t, format, today } = wording;
+	const medicines = useRecords('medicines');
+	const initial = medicineValues(medicine, today);
+	const form = useSchemaForm(medicineFormSchema(format.decimalMark()), initial);
+	const steps = useWatch({ control: form.control, name: 'steps' });
+	const [showsAll, setShowsAll] = useState(initial.steps.length > 1 || initial.instruction !== '');
+	const forms = MEDICINE_FORMS.map((value) => ({ value, label: t(`medicines.forms.${value}`) }));
+
+	async function save(fields) {
+		const isNewName = fields.name !== medicine?.name;
+		const named = { id: medicine?.id, name: fields.name };
+		if (isNewName && !(await confirmNamesake(named, medicines, wording))) return false;
+		await (medicine ? editMedicine(medicine.id, fields) : addMedicine(fields));
+		showMessage(t('medicines.saved', { name: fields.name }));
+	}
+
+	return (
+		<FormSheet
+			title={t(medicine ? 'medicines.edit' : 'medicines.new')}
+			form={form}
+			onSave={save}
+			onClose={onClose}
+		>
+			<Bound name="name" input={TextField} label={t('medicines.name')} autoCorrect={false} />
+			<Bound name="form" input={ChoiceField} label={t('medicines.form')} options={forms} />
+			<PlanFields canAddStep={showsAll} />
+			{showsAll ? (
+				<Bound
+					name="instruction"
+					input={TextField}
+					label={t('medicines.instruction')}
+					placeholder={t('medicines.instructionExample')}
+				/>
+			) : (
+				<Button
+					variant="plain"
+					icon="chevron-down"
+					className="self-start"
+					label={t('medicines.moreOptions')}
+					onPress={() => setShowsAll(true)}
+				/>
+			)}
+			{!steps.every(isAsNeeded) && (
+				<Bound name="remindersOn" input={SwitchField} label={t('medicines.reminders')} />
+			)}
+			<PlanPreview medicine={medicine} />
+		</FormSheet>
+	);
+}

@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card, Separator } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/hooks/useClock';
+import { useLatestDoses, useWording } from '@/hooks/useDoses';
+import { canBeMoved, lastSites, takenDoses } from '@/lib/medicines/agenda';
+import { isAsNeeded, isInUse, nearestStep, stepsOf } from '@/lib/medicines/steps';
+import { nextDose } from '@/lib/medicines/upcoming';
+import {
+	datesText,
+	dueText,
+	endText,
+	lastSitesText,
+	lastTakenText,
+	scheduleText,
+} from '@/lib/medicines/wording';
+
+/** The plan from its current step on, and where the medicine stands in it. */
+export function PlanCard({ medicine, onOpen }) {
+	const wording = useWording();
+	const { t, today } = wording;
+	const doses = (useLatestDoses([medicine]) ?? []).filter(
+		(dose) => dose.medicineId === medicine.id,
+	);
+	const next = nextDose(doses, useNow());
+	const taken = takenDoses(doses);
+	const sites = lastSites(taken);
+	const current = nearestStep(medicine, today);
+	const steps = stepsOf(medicine);
+	const isUsed = isInUse(medicine, today);
+	const notes = [
+		lastTakenText(taken, wording),
+		sites.length > 0 && lastSitesText(sites, wording),
+		next && t(medicine.remindersOn ? 'medicines.remindersOn' : 'medicines.remindersOff'),
+	];
+
+	return (
+		<Card>
+			{!isUsed && <Badge icon="pause-circle" label={endText(medicine, wording)} />}
+			{steps.slice(steps.indexOf(current)).map((step) => (
+				<View key={step.startDate}>
+					<Text variant="strong">
+						{[step.dose, t(`medicines.forms.${medicine.form}`)].filter(Boolean).join(' · ')}
+					</Text>
+					<Text>{scheduleText(step, wording)}</Text>
+					<Text variant="small" tone="muted">
+						{datesText(step, wording)}
+					</Text>
+				</View>
+			))}
+			{Boolean(medicine.instruction) && <Badge icon="info" label={medicine.instruction} />}
+			<Separator />
+			<View>
+				{next && <Text>{t('doses.next', { when: dueText(next, wording) })}</Text>}
+				<Text variant="small" tone="muted">
+					{notes.filter(Boolean).join('\n')}
+				</Text>
+			</View>
+			{next && canBeMoved(medicine, next) && (
+				<Button
+					variant="secondary"
+					icon="calendar"
+					label={t('doses.move.title')}
+					onPress={() => onOpen({ kind: 'move', medicine, dose: next })}
+				/>
+			)}
+			{isUsed && isAsNeeded(current) && (
+				<Button
+					variant="secondary"
+					icon="plus"
+					label={t('doses.log')}
+					onPress={() => onOpen({ kind: 'answer', medicine })}
+				/>
+			)}
+		</Card>
+	);
+}

@@ -1,0 +1,45 @@
+import { useWatch } from 'react-hook-form';
+
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/hooks/useClock';
+import { useLatestDoses, useWording } from '@/hooks/useDoses';
+import { capitalised } from '@/lib/format';
+import { isScheduled } from '@/lib/medicines/doseStatus';
+import { editedMedicine, newMedicine } from '@/lib/medicines/revisePlan';
+import { isAsNeeded } from '@/lib/medicines/steps';
+import { previewDoses } from '@/lib/medicines/upcoming';
+import { dueText } from '@/lib/medicines/wording';
+import { planFormSchema } from '@/schemas/medicineForms';
+
+/** The next three doses as they will be once the form is saved. */
+export function PlanPreview({ medicine }) {
+	const wording = useWording();
+	const { t, format } = wording;
+	const now = useNow();
+	const entered = useWatch({ name: 'steps' });
+	const doses = (useLatestDoses(medicine ? [medicine] : []) ?? []).filter(
+		(dose) => dose.medicineId === medicine?.id && isScheduled(dose),
+	);
+	// The dates can be shown before an amount has been typed.
+	const { data: steps } = planFormSchema(format.decimalMark()).safeParse(
+		entered.map((step) => ({ ...step, dose: step.dose?.trim() || '…' })),
+	);
+	if (!steps || steps.every(isAsNeeded) || medicine?.active === false) return null;
+
+	const draft = medicine ? editedMedicine(medicine, { steps }, now) : newMedicine({ steps }, now);
+	const next = previewDoses(draft, doses, now);
+	return (
+		<Card className="gap-1">
+			<Text variant="label" tone="muted">
+				{t('medicines.nextDoses')}
+			</Text>
+			{next.map((dose) => (
+				<Text
+					key={dose.day + dose.slot}
+				>{`${capitalised(dueText(dose, wording))} · ${dose.dose}`}</Text>
+			))}
+			{!next.length && <Text>{t('medicines.noDosesAhead')}</Text>}
+		</Card>
+	);
+}

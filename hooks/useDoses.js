@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { dayOf, shiftDay } from '@/lib/days';
+import { lookBackFrom, RECENT_DAYS } from '@/lib/medicines/agenda';
+import { isCountCurrent, supplyOf } from '@/lib/medicines/supply';
+import { useNow, useToday } from './useClock';
+import { useFormat } from './useFormat';
+import { useHistory, useRecords } from './useRecords';
+
+/** What the functions of lib/medicines/wording.js take. */
+export function useWording() {
+	const { t } = useTranslation();
+	const format = useFormat();
+	const today = useToday();
+	return useMemo(() => ({ t, format, today }), [t, format, today]);
+}
+
+/** The recent and coming doses. A spaced-out plan's older months join them once they have loaded. */
+export function useLatestDoses(medicines) {
+	const today = useToday();
+	const recent = useRecords('doseEvents', { from: shiftDay(today, -RECENT_DAYS) });
+	return useRecords('doseEvents', { from: lookBackFrom(medicines, today) }) ?? recent;
+}
+
+/** One medicine's doses in a range of days; null while they load. */
+export function useDosesOf({ id }, range) {
+	const doses = useRecords('doseEvents', range);
+	return useMemo(() => doses?.filter((dose) => dose.medicineId === id) ?? null, [doses, id]);
+}
+
+/** A medicine's `{ left, isLow }`; null while it loads and without a current count. */
+export function useSupply(medicine) {
+	const now = useNow();
+	const today = useToday();
+	const isCounted = isCountCurrent(medicine, today);
+	// A dose that was overdue at the count may have been taken since.
+	const from = isCounted ? lookBackFrom([medicine], dayOf(medicine.supply.countedAt)) : today;
+	const doses = useDosesOf(medicine, { from });
+	return isCounted && doses ? supplyOf(medicine, doses, now) : null;
+}
+
+/**
+ * One medicine's doses up to today, from the latest months. It reaches further back only when
+ * asked: filling a screen with a twice-yearly medicine would read every month there is.
+ */
+export function useDoseHistory({ id }) {
+	const { records, ...history } = useHistory('doseEvents', { to: useToday() });
+	return { ...history, doses: records?.filter((dose) => dose.medicineId === id) ?? null };
+}

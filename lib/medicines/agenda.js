@@ -1,0 +1,100 @@
+// What Today says about each dose. At most one dose of a medicine is ever due or overdue.
+import { DAY_MS, dayOf, HOUR_MS, shiftDay } from '@/lib/days';
+import { groupInto, sortedBy } from '@/lib/lists';
+import { dueTime, isAnswered, isMissed, isScheduled, placeOf, slotOf, takenAt } from './doseStatus';
+import { daysApart, isSpacedOut, nearestStep, stepsOf } from './steps';
+
+const DUE_EARLY_MS = HOUR_MS;
+export const RECENT_DAYS = 31;
+
+/** The first day that can hold an overdue dose, or the last one taken of a spaced-out plan. */
+export function lookBackFrom(medicines, today) {
+	const reaches = medicines
+		.filter((medicine) => medicine.active)
+		.flatMap(stepsOf)
+		.filter((step) => isSpacedOut(step) && step.startDate <= today)
+		.filter((step) => !step.endDate || shiftDay(step.endDate, daysApart(step)) >= today)
+		.map(daysApart);
+	return shiftDay(today, -RECENT_DAYS - Math.max(0, ...reaches));
+}
+
+export const canBeMoved = (medicine, dose) =>
+	medicine.active && !isAnswered(dose) && isSpacedOut(nearestStep(medicine, placeOf(dose).day));
+
+function phaseOf(medicine, [previous, dose, next], now, today) {
+	if (isAnswered(dose)) return dose.day === today ? 'answered' : null;
+	const at = dueTime(dose);
+	if (at > now) {
+		const isNearer = !previous || now >= (dueTime(previous) + at) / 2;
+		if (isNearer && at - now <= DUE_EARLY_MS) return 'due';
+		return dose.day <= today ? 'later' : null;
+	}
+
+	const step = nearestStep(medicine, placeOf(dose).day);
+	const nextAt = next ? dueTime(next) : at + daysApart(step) * DAY_MS;
+	const isOvertaken = Boolean(next) && isAnswered(next);
+	const isStale = isOvertaken || now >= (at + nextAt) / 2 || dose.offered || !medicine.active;
+	if (!isMissed(dose, now)) return isStale ? 'question' : 'due';
+	if (canBeMoved(medicine, dose) && now < nextAt && !isOvertaken)
+		return isStale ? 'question' : 'overdue';
+	return dose.day === today ? 'question' : null;
+}
+
+/** A medicine's taken doses, latest first. */
+export const takenDoses = (doses) =>
+	sortedBy(
+		doses.filter((dose) => dose.status === 'taken'),
+		takenAt,
+		{ descending: true },
+	);
+
+export const lastSites = (taken) => taken.flatMap((dose) => dose.site ?? []).slice(0, 3);
+
+export const countInLastDay = (taken, now) =>
+	taken.filter((dose) => now - Date.parse(takenAt(dose)) < DAY_MS).length;
+
+/**
+ * Today's `{ dose, medicine, phase, taken }` entries in order of time. `phase` is `due`, `overdue`,
+ * `question`, `later` or `answered`, and `taken` is the medicine's `takenDoses`. `held` maps a dose
+ * that was just answered to the phase that it had, so that its row stays where it is.
+ */
+export function agendaOf(medicines, doses, now, held = {}) {
+	const today = dayOf(now);
+	const byMedicine = groupInto(doses, (dose) => dose.medicineId);
+	const entries = sortedBy(medicines, ({ name }) => name.toLowerCase()).flatMap((medicine) => {
+		const own = byMedicine.get(medicine.id) ?? [];
+		const taken = takenDoses(own);
+		const scheduled = sortedBy(own.filter(isScheduled), (dose) => dose.scheduledAt);
+		return scheduled.flatMap((dose, index) => {
+			const around = [scheduled[index - 1], dose, scheduled[index + 1]];
+			const phase = (isAnswered(dose) && held[dose.id]) || phaseOf(medicine, around, now, today);
+			return phase ? [{ dose, medicine, phase, taken }] : [];
+		});
+	});
+	return sortedBy(entries, ({ dose }) => dose.day + slotOf(dose));
+}
+
+/** Entries as `{ id, day, slot, phase, entries }` groups, each of which one tap can answer. */
+export const groupByTime = (entries) =>
+	[...groupInto(entries, ({ dose, phase }) => `${dose.day} ${slotOf(dose)} ${phase}`)].map(
+		([id, group]) => {
+			const [{ dose, phase }] = group;
+			return { id, day: dose.day, slot: slotOf(dose), phase, entries: group };
+		},
+	);
+
+// With this few doses, folding any away would save no room.
+const FEW_DOSES = 3;
+
+/** The groups that Today shows at once, and those that it folds away as later or as answered. */
+export function arrangeAgenda(entries) {
+	const groups = groupByTime(entries);
+	if (entries.length <= FEW_DOSES) return { shown: groups, later: [], answered: [] };
+	const [later, answered] = ['later', 'answered'].map((phase) =>
+		groups.filter((group) => group.phase === phase),
+	);
+	const shown = groups.filter((group) => !later.includes(group) && !answered.includes(group));
+	return shown.length
+		? { shown, later, answered }
+		: { shown: later.slice(0, 1), later: later.slice(1), answered };
+}

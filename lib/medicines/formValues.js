@@ -1,0 +1,57 @@
+// The starting values of the forms. The medicine form holds an interval as text and a unit.
+import { clockTime, dayOf, shiftDay, timeOf } from '@/lib/days';
+import { dueTime, isAnswered, takenAt } from './doseStatus';
+import { editableSteps } from './revisePlan';
+
+const FIRST_TIME = '08:00';
+const USUAL_TIMES = [FIRST_TIME, '20:00', '14:00'];
+const FIRST_STEP_DAYS = 7;
+
+const stepValues = (step) => ({
+	dose: step.dose,
+	scheduleType: step.scheduleType,
+	times: step.times.length ? step.times : [FIRST_TIME],
+	weekdays: step.weekdays,
+	every: String(step.intervalMonths ?? step.intervalDays ?? ''),
+	unit: step.intervalMonths ? 'months' : 'days',
+	fromLastDose: Boolean(step.fromLastDose),
+	startDate: step.startDate,
+	endDate: step.endDate ?? null,
+});
+
+export function medicineValues(medicine, today) {
+	const blank = { dose: '', scheduleType: 'daily', times: [], weekdays: [], startDate: today };
+	return {
+		name: medicine?.name ?? '',
+		form: medicine?.form ?? 'tablet',
+		instruction: medicine?.instruction ?? '',
+		remindersOn: medicine?.remindersOn ?? true,
+		steps: (medicine ? editableSteps(medicine, today) : [blank]).map(stepValues),
+	};
+}
+
+/** `{ endDate, next }`: the last step's end, a week on if it had none, and a step to follow it. */
+export function followingStep(last, today) {
+	const from = last.startDate > today ? last.startDate : today;
+	const endDate = last.endDate ?? shiftDay(from, FIRST_STEP_DAYS - 1);
+	return { endDate, next: { ...last, startDate: shiftDay(endDate, 1), endDate: null } };
+}
+
+/** A time to start from for one more dose a day. */
+export function anotherTime(times) {
+	const hours = Array.from({ length: 24 }, (_, index) => clockTime((index + 9) % 24, 0));
+	return [...USUAL_TIMES, ...hours].find((time) => !times.includes(time)) ?? FIRST_TIME;
+}
+
+/** The dose form's values. The time starts as the one recorded, or as planned if that has passed. */
+export function doseValues(dose, now) {
+	const planned = dose?.scheduledAt ? Math.min(dueTime(dose), now) : now;
+	const at = dose?.status === 'taken' ? takenAt(dose) : planned;
+	return {
+		status: !dose ? 'taken' : isAnswered(dose) ? dose.status : 'pending',
+		day: dayOf(at),
+		time: timeOf(at),
+		skipReason: dose?.skipReason ?? '',
+		site: dose?.site ?? null,
+	};
+}
