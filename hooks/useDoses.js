@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dayOf, shiftDay } from '@/lib/days';
 import { lookBackFrom, RECENT_DAYS } from '@/lib/medicines/agenda';
+import { isAhead } from '@/lib/medicines/doseStatus';
 import { isCountCurrent, supplyOf } from '@/lib/medicines/supply';
 import { useNow, useToday } from './useClock';
 import { useFormat } from './useFormat';
@@ -41,10 +42,12 @@ export function useSupply(medicine) {
 }
 
 /**
- * One medicine's doses up to today, from the latest months. It reaches further back only when
+ * One medicine's doses so far, from the latest months. It reaches further back only when
  * asked: filling a screen with a twice-yearly medicine would read every month there is.
  */
 export function useDoseHistory({ id }) {
+	const now = useNow();
+	const isPast = (dose) => dose.medicineId === id && !isAhead(dose, now);
 	const { records, ...history } = useHistory('doseEvents', { to: useToday() });
-	return { ...history, doses: records?.filter((dose) => dose.medicineId === id) ?? null };
+	return { ...history, doses: records?.filter(isPast) ?? null };
 }

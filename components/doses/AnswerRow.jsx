@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Tap } from '@/components/ui/tap';
-import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/useDoses';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
 import { doseTitle } from '@/lib/medicines/wording';
+import { DoseLabel } from './DoseLabel';
 import { DoseStatus } from './DoseStatus';
 
 const UNSEEN = { opacity: 0, pointerEvents: 'none' };
@@ -45,12 +45,7 @@ export function AnswerRow({ entry, detail, other = 'skipped', isLeading, onAnswe
 	return (
 		<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
 			<Name className="min-h-12 shrink grow basis-[6rem] justify-center" {...editing}>
-				<Text variant="strong">{doseTitle(medicine, dose.dose)}</Text>
-				{Boolean(detail) && (
-					<Text variant="small" tone="muted">
-						{detail}
-					</Text>
-				)}
+				<DoseLabel name={medicine.name} amount={dose.dose} detail={detail} />
 			</Name>
 			<AnswerSpot isSpent={isDone} result={<DoseStatus status={dose.status} />}>
 				<View className="flex-row flex-wrap justify-end gap-2">

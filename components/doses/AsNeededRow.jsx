@@ -12,17 +12,20 @@ import { removeRecord } from '@/store/data';
 import { logAsNeededDose } from '@/store/doses';
 import { showMessage } from '@/store/messages';
 import { confirm } from '@/store/overlays';
+import { DoseLabel } from './DoseLabel';
 
 /** An as-needed medicine, logged in two taps. The second shows what was taken before. */
 export function AsNeededRow({ medicine, doses, onOpen }) {
 	const wording = useWording();
 	const { t, today } = wording;
+	const now = useNow();
 	const taken = takenDoses(doses.filter((dose) => dose.medicineId === medicine.id));
-	const title = doseTitle(medicine, nearestStep(medicine, today).dose);
+	const amount = nearestStep(medicine, today).dose;
+	const title = doseTitle(medicine, amount);
 	const sites = lastSites(taken);
 	const history = [
 		lastTakenText(taken, wording),
-		t('doses.inLastDay', { count: countInLastDay(taken, useNow()) }),
+		...(taken.length ? [t('doses.inLastDay', { count: countInLastDay(taken, now) })] : []),
 		...(sites.length ? [lastSitesText(sites, wording)] : []),
 	].join('\n');
 
@@ -41,16 +44,12 @@ export function AsNeededRow({ medicine, doses, onOpen }) {
 		<View>
 			<View className="flex-row flex-wrap items-center gap-2">
 				<View className="shrink grow basis-[6rem]">
-					<Text variant="strong">{title}</Text>
-					<Text variant="small" tone="muted">
-						{[t('medicines.schedules.asNeeded'), medicine.instruction].filter(Boolean).join(' · ')}
-					</Text>
+					<DoseLabel name={medicine.name} amount={amount} detail={medicine.instruction} />
 				</View>
 				<Button
 					large
 					variant="secondary"
-					icon="plus"
-					className="ml-auto"
+					className="ml-auto px-3"
 					label={t('doses.log')}
 					aria-label={t('common.labelled', { label: t('doses.log'), value: title })}
 					onPress={log}

@@ -60,7 +60,7 @@ export function TimeGroup({ group, onHold, onOpen }) {
 	}
 
 	return (
-		<View className="gap-2">
+		<View className="gap-3">
 			<View className="flex-row flex-wrap items-center gap-2">
 				<View className="shrink grow basis-[7rem] flex-row items-center gap-1.5">
 					<Icon name={icon} tone={tone} size={18} />

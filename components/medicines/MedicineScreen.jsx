@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { DoseRecordRow } from '@/components/doses/DoseRecordRow';
 import { DoseSheets } from '@/components/doses/DoseSheets';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { SectionTitle, TitledCard } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choice';
 import { Screen, ScreenList } from '@/components/ui/screen';
@@ -81,7 +81,9 @@ function MedicinePage({ medicine }) {
 	return (
 		<Screen
 			title={medicine.name}
-			actions={<Button variant="plain" label={t('common.edit')} onPress={() => setEditing(true)} />}
+			actions={
+				<IconButton icon="edit-2" label={t('common.edit')} onPress={() => setEditing(true)} />
+			}
 		>
 			<ScreenList
 				data={

@@ -34,7 +34,7 @@ export function PlanCard({ medicine, onOpen }) {
 	const notes = [
 		lastTakenText(taken, wording),
 		sites.length > 0 && lastSitesText(sites, wording),
-		next && t(medicine.remindersOn ? 'medicines.remindersOn' : 'medicines.remindersOff'),
+		next && !medicine.remindersOn && t('medicines.remindersOff'),
 	];
 
 	return (
