@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
@@ -48,15 +47,12 @@ export function CheckInCard() {
 		>
 			<MoodPicker className="-mx-2 p-0" chosen={[open?.mood]} onPick={(mood) => record({ mood })} />
 			{open && (
-				// The full width of the card keeps the scale to two rows on a small phone.
-				<View className="-mx-2">
-					<FatigueField
-						// Clearing the only thing that it holds would leave an empty entry.
-						optional={open.mood != null}
-						value={open.fatigue}
-						onChange={(fatigue) => record({ fatigue })}
-					/>
-				</View>
+				<FatigueField
+					// Clearing the only thing that it holds would leave an empty entry.
+					optional={open.mood != null}
+					value={open.fatigue}
+					onChange={(fatigue) => record({ fatigue })}
+				/>
 			)}
 			<Button
 				variant="secondary"

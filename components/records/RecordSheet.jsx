@@ -9,17 +9,6 @@ import { showMessage } from '@/store/messages';
 import { confirm } from '@/store/overlays';
 import { countLinked, deleteWithLinks } from '@/store/records';
 
-/** The form rechecks only the field that changed, but a new start can mend an error on the end. */
-function RecheckAll() {
-	const { trigger } = useFormContext();
-	const { isSubmitted } = useFormState();
-	const values = useWatch();
-	useEffect(() => {
-		if (isSubmitted) trigger();
-	}, [values, isSubmitted, trigger]);
-	return null;
-}
-
 /**
  * Creates, edits and deletes one record. Its children are the form's fields.
  *
@@ -60,9 +49,6 @@ export function RecordSheet({ collection, strings, record, schema, values, onSav
 			onSave={save}
 			onDelete={record && deleteIfConfirmed}
 			deleteLabel={t(`${strings}.delete`)}
-		>
-			{sheet.children}
-			<RecheckAll />
-		</FormSheet>
+		/>
 	);
 }

@@ -31,10 +31,12 @@ export function TitledCard({ title, icon, aside, link, children, className }) {
 	return (
 		<View className="rounded-lg bg-card">
 			<View className="flex-row flex-wrap items-center gap-x-2 px-4 pt-4">
-				{icon && <Icon name={icon} size={20} />}
-				<Heading variant="strong" className="shrink grow">
-					{title}
-				</Heading>
+				<View className="shrink grow flex-row items-center gap-2">
+					{icon && <Icon name={icon} size={20} />}
+					<Heading variant="strong" className="shrink">
+						{title}
+					</Heading>
+				</View>
 				{aside}
 			</View>
 			<View className={cn('gap-3 px-4 pb-4 pt-3', className)}>{children}</View>

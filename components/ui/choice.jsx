@@ -7,8 +7,23 @@ import { Icon } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
 
+/** The classes of an option's box. */
+export const chipColours = (selected) =>
+	selected
+		? 'rounded-lg border border-primary bg-primary'
+		: 'rounded-lg border border-outline bg-card';
+
 /** One option. As a radio or a checkbox it is filled when `selected`; otherwise it is a button. */
-export function Chip({ label, icon, selected, role = 'button', className, children, ...props }) {
+export function Chip({
+	label,
+	icon,
+	selected,
+	role = 'button',
+	fills,
+	className,
+	children,
+	...props
+}) {
 	const tone = selected ? 'on-primary' : 'foreground';
 	return (
 		<Tap
@@ -16,15 +31,16 @@ export function Chip({ label, icon, selected, role = 'button', className, childr
 			aria-label={label}
 			aria-checked={role === 'button' ? undefined : Boolean(selected)}
 			className={cn(
-				'max-w-full flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-1',
-				selected ? 'border-primary bg-primary' : 'border-outline bg-card',
+				'max-w-full flex-row items-center justify-center gap-1.5 py-1',
+				fills ? 'grow px-1.5' : 'px-3',
+				chipColours(selected),
 				className,
 			)}
 			{...props}
 		>
 			{icon && <Icon name={icon} tone={selected ? tone : 'tint'} size={18} />}
 			{children ?? (
-				<Text tone={tone} className="shrink text-center">
+				<Text variant={fills ? 'label' : 'body'} tone={tone} className="shrink text-center">
 					{label}
 				</Text>
 			)}
@@ -43,13 +59,13 @@ export const ChipWrap = ({ className, ...props }) => (
 export function ChoiceField({ options, value, onChange, optional, fills, children, ...field }) {
 	return (
 		<Field {...field}>
-			<ChipWrap role="radiogroup" aria-label={field.label}>
+			<ChipWrap role="radiogroup" aria-label={field.label} className={fills && 'gap-1.5'}>
 				{options.map(({ value: option, ...chip }) => (
 					<Chip
 						key={option}
 						role="radio"
 						selected={option === value}
-						className={fills && 'grow px-2'}
+						fills={fills}
 						onPress={() => onChange(optional && option === value ? null : option)}
 						{...chip}
 					/>

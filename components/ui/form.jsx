@@ -1,5 +1,5 @@
 import { use, useEffect, useRef } from 'react';
-import { FormProvider, useController, useFormState } from 'react-hook-form';
+import { FormProvider, useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,16 @@ import { readProblem } from '@/schemas/problem';
 import { confirm } from '@/store/overlays';
 import { Button } from './button';
 import { RevealContext, Sheet } from './sheet';
+
+/** The form rechecks only the field that changed, but a new start can mend an error on the end. */
+function RecheckAll({ form: { control, trigger } }) {
+	const { isSubmitted } = useFormState({ control });
+	const values = useWatch({ control });
+	useEffect(() => {
+		if (isSubmitted) trigger();
+	}, [values, isSubmitted, trigger]);
+	return null;
+}
 
 /**
  * A sheet around a `useSchemaForm`. It closes once `onSave(values)` or `onDelete()` resolves, unless
@@ -52,6 +62,7 @@ export function FormSheet({
 	return (
 		<Sheet title={title} onClose={close} onSave={save}>
 			<FormProvider {...form}>{children}</FormProvider>
+			<RecheckAll form={form} />
 			{onDelete && (
 				<Button
 					variant="danger"
