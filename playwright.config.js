@@ -2,6 +2,9 @@ const { defineConfig } = require('@playwright/test');
 
 const { launchOptions, phone } = require('./e2e/support/chromium');
 
+// Example records are made in the zone that the browser is set to.
+process.env.TZ = phone.timezoneId;
+
 const port = Number(process.env.E2E_PORT ?? 8082);
 
 module.exports = defineConfig({

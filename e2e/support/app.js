@@ -53,12 +53,16 @@ async function seedBrowser(page, records = {}, profile = {}) {
 	);
 }
 
-/** Opens the app past onboarding. `now` is an instant; the clock runs on from it. */
-async function openApp(page, { url = '/', now = '2027-02-10T09:00+01:00', records, profile } = {}) {
+/** Stores an app past onboarding. `now` is an instant; the clock runs on from it. */
+async function prepareApp(page, { now = '2027-02-10T09:00+01:00', records, profile } = {}) {
 	await page.clock.setSystemTime(new Date(now));
 	await seedBrowser(page, records, profile);
+}
+
+async function openApp(page, { url = '/', ...stored } = {}) {
+	await prepareApp(page, stored);
 	await page.goto(url);
 	await page.getByRole('heading', { level: 1 }).waitFor();
 }
 
-module.exports = { openApp, seedBrowser };
+module.exports = { openApp, prepareApp, seedBrowser };

@@ -1,0 +1,106 @@
+const { exampleBackup } = require('../../scripts/exampleRecords');
+const { entitlements, savedSummary } = require('../../testing/premiumRecords');
+const { patternOf } = require('./strings');
+
+const records = {
+	...exampleBackup({ days: 40, today: '2027-02-10' }),
+	entitlements,
+	healthSummaries: [savedSummary],
+};
+const symptom = `/symptoms/${records.symptomTypes[0].id}`;
+const medicine = `/medicines/${records.medicines[0].id}`;
+const lab = `/labs/${records.labTests[0].id}`;
+
+/** Every route and sheet: a URL, then the controls to press, each a string's key or a pattern. */
+const PLACES = {
+	today: ['/'],
+	'quick add': ['/', 'today.quickAdd'],
+	'check-in': ['/', 'journal.moodName'],
+	'quick symptom': ['/', 'symptoms.card.log'],
+	'later doses': ['/', 'doses.laterToday'],
+	'dose answered': ['/', 'doses.status.taken'],
+	'dose sheet': ['/', 'doses.status.taken', 'common.edit'],
+	medicines: ['/medicines'],
+	'medicine form': ['/medicines', 'medicines.add'],
+	'plan steps': [
+		'/medicines',
+		'medicines.add',
+		'medicines.schedules.intervalDays',
+		'medicines.moreOptions',
+		'medicines.addStep',
+	],
+	medicine: [medicine],
+	'dose calendar': [medicine, 'medicines.views.calendar'],
+	supply: [medicine, 'medicines.supply.title'],
+	patterns: ['/patterns'],
+	summary: ['/summary'],
+	'saved summary': ['/summary', /2027.*2027/],
+	paywall: ['/paywall'],
+	settings: ['/settings'],
+	'delete all': ['/settings', 'settings.deleteAll.title'],
+	more: ['/more'],
+	journal: ['/journal'],
+	'journal editor': ['/journal', 'journal.newEntry'],
+	'journal filters': ['/journal', 'journal.search.filters'],
+	'journal calendar': ['/journal/calendar'],
+	'month jump': ['/journal/calendar', 'common.changeMonth'],
+	'journal trends': ['/journal/trends'],
+	'journal tags': ['/journal/tags'],
+	'tag sheet': ['/journal/tags', /^garden/],
+	'journal reminder': ['/journal/reminder'],
+	day: ['/day/2027-01-21'],
+	symptoms: ['/symptoms'],
+	'symptom form': ['/symptoms', 'symptoms.form.new'],
+	'symptom names': ['/symptoms', 'symptoms.names.editAll'],
+	'symptom chart': [symptom],
+	appointments: ['/care'],
+	'appointment form': ['/care', 'care.appointment.add', 'common.time'],
+	questions: ['/care', 'care.question.tab'],
+	'question form': ['/care', 'care.question.tab', 'care.question.add', 'common.save'],
+	'doctor form': ['/care', 'care.doctor.tab', 'care.doctor.add'],
+	confirmation: ['/care', 'care.doctor.tab', /^Neurology clinic/, 'care.doctor.delete'],
+	labs: ['/labs'],
+	'lab chart': [lab],
+	'lab form': ['/labs', 'labs.test.add', 'common.date'],
+	episodes: ['/episodes'],
+	'episode form': ['/episodes', 'episodes.episode.add'],
+	'stay form': ['/episodes', 'episodes.stay.tab', 'episodes.stay.add'],
+	'episode type form': ['/episodes', 'episodes.type.tab', 'episodes.type.add'],
+	habits: ['/habits'],
+	'habit form': ['/habits', 'habits.habit.add'],
+	'water goal': ['/habits', 'habits.water.goal'],
+	steadiness: ['/steadiness'],
+	'steadiness hold': ['/steadiness/hold'],
+	'steadiness spiral': ['/steadiness/spiral'],
+};
+
+/** Resolves once the page has stopped changing. */
+const settled = (page) =>
+	page.evaluate(
+		() =>
+			new Promise((resolve) => {
+				let timer = setTimeout(resolve, 300);
+				new MutationObserver(() => {
+					clearTimeout(timer);
+					timer = setTimeout(resolve, 300);
+				}).observe(document.body, { subtree: true, childList: true });
+			}),
+	);
+
+async function goTo(page, [url, ...controls], language) {
+	await page.goto(url);
+	await page.getByRole('heading', { level: 1 }).waitFor();
+	for (const control of controls) {
+		const name = typeof control === 'string' ? patternOf(control, language) : control;
+		const [button, ...others] = ['button', 'radio', 'switch', 'link'].map((role) =>
+			page.getByRole(role, { name }),
+		);
+		await others
+			.reduce((any, other) => any.or(other), button)
+			.first()
+			.click();
+	}
+	await settled(page);
+}
+
+module.exports = { goTo, PLACES, records, settled };
