@@ -9,10 +9,14 @@ const ZOD_ENTRY = join(root, 'schemas', 'zod.js');
 const expoTransformer = require(getDefaultConfig(root).transformer.babelTransformerPath);
 
 const shaken = (entry) =>
-	buildSync({ entryPoints: [entry], bundle: true, format: 'esm', write: false }).outputFiles[0].text;
+	buildSync({ entryPoints: [entry], bundle: true, format: 'esm', write: false }).outputFiles[0]
+		.text;
 
 module.exports = {
-	getCacheKey: (...options) => `${expoTransformer.getCacheKey?.(...options)} zod ${require('zod/package.json').version}`,
+	getCacheKey: (...options) =>
+		`${expoTransformer.getCacheKey?.(...options)} zod ${require('zod/package.json').version}`,
 	transform: (file) =>
-		expoTransformer.transform(resolve(root, file.filename) === ZOD_ENTRY ? { ...file, src: shaken(ZOD_ENTRY) } : file),
+		expoTransformer.transform(
+			resolve(root, file.filename) === ZOD_ENTRY ? { ...file, src: shaken(ZOD_ENTRY) } : file,
+		),
 };
