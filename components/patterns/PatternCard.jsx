@@ -42,7 +42,7 @@ export function PatternCard({ pair, days, symptom, trigger }) {
 					range={range}
 					series={[{ points }]}
 					scale={SCALES.zeroToTen}
-					lanes={[{ label: trigger, marks, shape: 'diamond' }]}
+					lanes={[{ label: trigger, marks, shape: 'diamond', radius: 4 }]}
 					height={120}
 				/>
 			</ChartFrame>

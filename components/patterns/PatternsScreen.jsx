@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/row';
 import { Screen, ScreenList } from '@/components/ui/screen';
 import { useRecords } from '@/hooks/useRecords';
 import { indexById } from '@/lib/lists';
-import { findPatterns, MIN_LOGGED_DAYS, MIN_TRIGGER_DAYS } from '@/lib/patterns/lift';
+import { findPatterns, MIN_TRIGGER_DAYS } from '@/lib/patterns/lift';
 import { loggedDays } from '@/lib/symptoms/days';
 import { symptomName, triggerName } from '@/lib/symptoms/names';
 import { PatternCard } from './PatternCard';
@@ -25,7 +25,7 @@ function NoPairs({ daysNeeded, hasHighDays }) {
 		);
 	}
 	const text = daysNeeded
-		? t('patterns.daysNeeded', { count: daysNeeded, minimum: MIN_LOGGED_DAYS })
+		? t('patterns.daysNeeded', { count: daysNeeded })
 		: t('patterns.triggerNeeded', { minimum: MIN_TRIGGER_DAYS });
 	return (
 		<EmptyState icon="trending-up" title={t('patterns.notEnoughData')} text={text}>

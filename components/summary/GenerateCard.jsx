@@ -26,37 +26,39 @@ export function GenerateCard({ writer }) {
 	const { from, to } = range;
 
 	return (
-		<Card className="gap-4">
+		<>
 			<RangeControl value={to === today ? daysBetween(from, to) + 1 : null} onChange={choose} />
-			<DateField
-				label={t('summary.from')}
-				value={from}
-				max={to}
-				onChange={(day) => choose({ from: day, to })}
-			/>
-			<DateField
-				label={t('summary.to')}
-				value={to}
-				min={from}
-				max={today}
-				onChange={(day) => choose({ from, to: day })}
-			/>
-			{writer.isWriting ? (
-				<Progress
-					label={t(writer.share ? 'summary.writing' : 'summary.reading')}
-					share={progressOf(writer.share)}
-					hint={t('summary.keepOpen')}
-					onCancel={writer.reset}
+			<Card className="gap-4">
+				<DateField
+					label={t('summary.from')}
+					value={from}
+					max={to}
+					onChange={(day) => choose({ from: day, to })}
 				/>
-			) : (
-				<Button large label={t('summary.generate')} onPress={() => writer.start(range)} />
-			)}
-			{writer.setback && (
-				<>
-					<ErrorText>{t('summary.notGenerated')}</ErrorText>
-					<Text variant="small">{t(`summary.setbacks.${writer.setback}`)}</Text>
-				</>
-			)}
-		</Card>
+				<DateField
+					label={t('summary.to')}
+					value={to}
+					min={from}
+					max={today}
+					onChange={(day) => choose({ from, to: day })}
+				/>
+				{writer.isWriting ? (
+					<Progress
+						label={t(writer.share ? 'summary.writing' : 'summary.reading')}
+						share={progressOf(writer.share)}
+						hint={t('summary.keepOpen')}
+						onCancel={writer.reset}
+					/>
+				) : (
+					<Button large label={t('summary.generate')} onPress={() => writer.start(range)} />
+				)}
+				{writer.setback && (
+					<>
+						<ErrorText>{t('summary.notGenerated')}</ErrorText>
+						<Text variant="small">{t(`summary.setbacks.${writer.setback}`)}</Text>
+					</>
+				)}
+			</Card>
+		</>
 	);
 }

@@ -1,7 +1,7 @@
 import { sortedBy } from '@/lib/lists';
 import { HIGH_SEVERITY } from '@/lib/symptoms/days';
 
-export const MIN_LOGGED_DAYS = 14;
+const MIN_LOGGED_DAYS = 14;
 export const MIN_TRIGGER_DAYS = 3;
 // With fewer trigger days than this, chance alone often gives a lift of 1.5.
 const SETTLED_TRIGGER_DAYS = 10;
