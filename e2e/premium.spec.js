@@ -4,6 +4,7 @@ const { expect } = require('@playwright/test');
 const fixtures = require('../testing/premiumRecords');
 const { openApp } = require('./support/app');
 const { test } = require('./support/modelServer');
+const { KNOWN_TEXT } = require('./support/tinyModel');
 
 const { entitlements, fatigueDays, journalEntry, savedSummary, tenDoses, times } = fixtures;
 
@@ -40,8 +41,10 @@ test('acceptance check 7: offline, the real engine cancels, then writes a summar
 	page,
 	context,
 }) => {
-	// Enough for the engine to be still reading when Cancel is pressed.
-	const journalEntries = [journalEntry(1, 'A long walk by the river. '.repeat(150))];
+	// These fill the prompt to its cap, so the engine is still reading when Cancel is pressed.
+	const journalEntries = times(30, KNOWN_TEXT.repeat(50)).map((text, ago) =>
+		journalEntry(ago, text),
+	);
 	await openApp(page, { url: '/summary', records: { entitlements, ...tenDoses, journalEntries } });
 	await expect(page.getByText('Model not downloaded')).toBeVisible();
 	await button(page, /^Download \(1\sMB\)/).click();

@@ -2,6 +2,9 @@
 // tokens, so under a JSON schema it writes NOTE into every string.
 const NOTE = 'A steady stretch. There were 987 good days.';
 
+// It knows these words and spells out all others, so a full prompt of other text overflows it.
+const KNOWN_TEXT = 'A long walk by the river. ';
+
 const WIDTH = 64;
 const HIDDEN = 128;
 const BLOCKS = 2;
@@ -18,6 +21,10 @@ function byteToken(byte) {
 	return [`<0x${byte.toString(16).toUpperCase().padStart(2, '0')}>`, BYTE, liking];
 }
 
+// The tokenizer reaches a word by way of each of its beginnings.
+const wordTokens = (word) =>
+	[...word].map((_, index) => [`▁${word.slice(0, index + 1)}`, NORMAL, -10]);
+
 // Each is its text, its kind and how much the model likes it.
 const TOKENS = [
 	['<unk>', UNKNOWN, -10],
@@ -25,6 +32,7 @@ const TOKENS = [
 	['</s>', CONTROL, 20],
 	...Array.from({ length: 256 }, (_, byte) => byteToken(byte)),
 	['▁', NORMAL, -10],
+	...KNOWN_TEXT.split(' ').flatMap(wordTokens),
 	[`${NOTE.replaceAll(' ', '▁')}"`, NORMAL, 30],
 ];
 
@@ -96,4 +104,4 @@ function tinyModel() {
 	return Buffer.concat([...header, Buffer.alloc(-headerBytes & (ALIGNMENT - 1)), ...weights]);
 }
 
-module.exports = { tinyModel };
+module.exports = { KNOWN_TEXT, tinyModel };
