@@ -3,6 +3,10 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.transformer.babelTransformerPath = require.resolve('./scripts/metroTransformer');
+// A module runs when it is first used, not at start-up.
+config.transformer.getTransformOptions = async () => ({
+	transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 // The browser's inference engine is served as an asset. No phone bundle imports it.
 config.resolver.assetExts.push('wasm');
 

@@ -56,7 +56,7 @@ export function PatternsScreen() {
 		<Screen title={t('common.places.patterns')}>
 			<ScreenList
 				data={pairs}
-				initialNumToRender={2}
+				initialNumToRender={1}
 				maxToRenderPerBatch={1}
 				header={
 					pairs?.length ? (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterPaint } from '@/components/ui/after-paint';
 import { useFormat } from '@/hooks/useFormat';
 import { periodAround } from '@/lib/charts/periods';
 import { selectionText } from '@/lib/symptoms/figures';
@@ -27,12 +28,14 @@ export function ChartSection({ name, chart, onOpenLog }) {
 	return (
 		<>
 			<SymptomChart name={name} chart={chart} selection={selection} onSelectDay={select} />
-			<SelectionDetails
-				chart={chart}
-				selection={selection}
-				onSelectDay={select}
-				onOpenLog={onOpenLog}
-			/>
+			<AfterPaint>
+				<SelectionDetails
+					chart={chart}
+					selection={selection}
+					onSelectDay={select}
+					onOpenLog={onOpenLog}
+				/>
+			</AfterPaint>
 		</>
 	);
 }

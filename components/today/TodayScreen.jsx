@@ -8,6 +8,7 @@ import { HabitsCard } from '@/components/habits/HabitsCard';
 import { CheckInCard } from '@/components/journal/CheckInCard';
 import { ReminderPrompts } from '@/components/reminders/ReminderPrompts';
 import { SymptomsCard } from '@/components/symptoms/SymptomsCard';
+import { AfterPaint } from '@/components/ui/after-paint';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
@@ -33,10 +34,12 @@ export function TodayScreen() {
 					</ReminderPrompts>
 				</DosePrompts>
 				<DosesCard />
-				<CheckInCard />
-				<SymptomsCard />
-				<HabitsCard />
-				<NextAppointmentCard />
+				<AfterPaint>
+					<CheckInCard />
+					<SymptomsCard />
+					<HabitsCard />
+					<NextAppointmentCard />
+				</AfterPaint>
 			</ScreenScroll>
 			<QuickAdd />
 		</Screen>
