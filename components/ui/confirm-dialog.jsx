@@ -23,6 +23,7 @@ export default function ConfirmDialog({ question, hostName, container }) {
 							<View className="mt-3 gap-3">
 								<Button
 									variant={destructive ? 'destructive' : 'primary'}
+									ignoresEcho
 									label={confirmLabel}
 									onPress={() => answer(true)}
 								/>

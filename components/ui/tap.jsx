@@ -6,16 +6,41 @@ import { cn } from '@/lib/cn';
 import { showFailure } from '@/store/messages';
 
 export const DOUBLE_TAP_MS = 600;
+const SAME_SPOT = 20;
+
+let lastPress = {};
+
+/** Whether a press is the echo of the one before it, on whatever control. */
+function isEcho(event) {
+	const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+	const before = lastPress;
+	lastPress = { x, y, at: Date.now() };
+	// A key press has no place, or the corner's.
+	return (
+		x > 0 &&
+		lastPress.at - before.at < DOUBLE_TAP_MS &&
+		Math.hypot(x - before.x, y - before.y) < SAME_SPOT
+	);
+}
 
 /**
  * Every control is one of these. With `href` it is a link. When `onPress` returns a promise, a
  * second tap is ignored until it settles and a tremor's double tap is over, and a failure is shown.
  * Resolving with false says that nothing was done, so the next tap counts at once.
+ * `ignoresEcho` is for a control that can appear under the finger between a double tap's halves.
  */
-export function Tap({ href, onPress, role = href ? 'link' : 'button', className, ...props }) {
+export function Tap({
+	href,
+	onPress,
+	role = href ? 'link' : 'button',
+	ignoresEcho,
+	className,
+	...props
+}) {
 	const guard = useRef({ isBusy: false, pressedAt: 0 });
 
 	function press(event) {
+		if (isEcho(event) && ignoresEcho) return;
 		if (href) {
 			event?.preventDefault();
 			onPress?.();
