@@ -2,21 +2,28 @@ import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { COMMON_SHELF, recordsInRange, shelvesInRange } from '@/lib/shelves';
-import { readRecords, useData } from '@/store/data';
+import { loadRecords, useData } from '@/store/data';
+
+// Every subscriber is asked again at each change, and most collections have not changed.
+const selections = new WeakMap();
+
+function shelvesOf(all, from, to) {
+	if (!selections.has(all)) selections.set(all, {});
+	return (selections.get(all)[`${from} ${to}`] ??= shelvesInRange(Object.keys(all), {
+		from,
+		to,
+	}).map((shelf) => all[shelf]));
+}
 
 /**
  * The records that touch `{ from, to }` (days, inclusive, either optional), unsorted.
  * Null while they load, which is never the case for what is read at launch.
  */
 export function useRecords(collection, { from, to } = {}) {
-	const shelves = useData(
-		useShallow(({ shelves: { [collection]: all } }) =>
-			shelvesInRange(Object.keys(all), { from, to }).map((shelf) => all[shelf]),
-		),
-	);
+	const shelves = useData(useShallow((state) => shelvesOf(state.shelves[collection], from, to)));
 	const isLoading = shelves.includes(null);
 	useEffect(() => {
-		if (isLoading) readRecords(collection, { from, to });
+		if (isLoading) loadRecords(collection, { from, to });
 	}, [collection, from, to, isLoading]);
 
 	return useMemo(

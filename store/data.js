@@ -134,6 +134,23 @@ export function transact(work, options) {
 /** The records that touch `{ from, to }`, or all of them, loading what is needed. */
 export const readRecords = (collection, range) => transact(({ read }) => read(collection, range));
 
+let wanted = null;
+
+/** Loads a range for a screen. All that one render asks for is read, and shown, in one go. */
+export function loadRecords(collection, range) {
+	if (!wanted) {
+		wanted = [];
+		enqueue(async () => {
+			const requests = wanted;
+			wanted = null;
+			if (!recordStore) return;
+			await recordStore.load(requests);
+			publish(requests.map(([name]) => name));
+		});
+	}
+	wanted.push([collection, range]);
+}
+
 export const saveRecord = (collection, record) => transact(({ put }) => put(collection, record));
 
 export const removeRecord = (collection, id) => transact(({ remove }) => remove(collection, id));

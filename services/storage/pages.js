@@ -11,7 +11,7 @@ import {
 	StorageError,
 } from './layout';
 
-const PAGES_PER_BATCH = 48;
+const PAGES_PER_BATCH = 128;
 
 function* batches(items) {
 	for (let start = 0; start < items.length; start += PAGES_PER_BATCH) {

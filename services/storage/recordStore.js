@@ -74,7 +74,8 @@ export class RecordStore {
 	}
 
 	async loadShelves(places) {
-		const wanted = places
+		const distinct = new Map(places.map((place) => [`${place.collection}/${place.shelf}`, place]));
+		const wanted = [...distinct.values()]
 			.filter(({ collection, shelf }) => !this.pages(collection, shelf))
 			.map((place) => ({
 				...place,
