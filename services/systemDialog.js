@@ -1,8 +1,12 @@
-// Android leaves the app to show a share sheet, a picker or the passcode screen. The app lock needs
-// to tell that from the user leaving.
+import { Platform } from 'react-native';
+
 let openCount = 0;
 
-export const isSystemDialogOpen = () => openCount > 0;
+/**
+ * Android leaves the app to show a share sheet, a picker or the passcode screen, which the app lock
+ * needs to tell from the user leaving. iOS shows them inside the app, so there it is always the user.
+ */
+export const isAwayForDialog = () => Platform.OS === 'android' && openCount > 0;
 
 /** Runs `show`, which resolves when the system's dialog has closed. */
 export async function inSystemDialog(show) {

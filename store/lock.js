@@ -10,7 +10,7 @@ import {
 } from '@/services/appState';
 import { askForOwner, CAN_LOCK, hideFromAppSwitcher } from '@/services/lock';
 import { muteAnnouncements } from '@/services/screenReader';
-import { isSystemDialogOpen } from '@/services/systemDialog';
+import { isAwayForDialog } from '@/services/systemDialog';
 import { useData } from './data';
 import { showMessage } from './messages';
 import { selectProfile, updateProfile } from './profile';
@@ -66,7 +66,7 @@ function lockAndAsk() {
 }
 
 function leave() {
-	absence = { since: Date.now(), isErrand: isSystemDialogOpen() };
+	absence = { since: Date.now(), isErrand: isAwayForDialog() };
 	if (!absence.isErrand) useLock.setState({ isLocked: true });
 }
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 
 import { ROOT_KEY } from '@/services/storage/layout';
 import { showMessage } from '@/store/messages';
@@ -18,6 +18,9 @@ import {
 import { disk } from '@/testing/asyncStorage';
 import { deviceLock } from '@/testing/deviceLock';
 import { files } from '@/testing/files';
+
+// Only Android leaves the app for a system dialog. On iOS, the background means that the user left.
+const BEHIND_A_DIALOG = Platform.OS === 'android' ? 'background' : 'inactive';
 
 const launchLocked = (options) => launchApp({ profile: { appLock: true }, ...options });
 const refuse = () => (deviceLock.answer = () => false);
@@ -113,11 +116,11 @@ test('the app switcher shows nothing, and a glance at it needs no new check', as
 test.each([
 	['passed', true],
 	['cancelled', false],
-])('a passcode screen that leaves the app and is %s does not ask again', async (_, isPassed) => {
+])('a passcode screen that covers the app and is %s does not ask again', async (_, isPassed) => {
 	let answer;
 	deviceLock.answer = () => new Promise((resolve) => (answer = resolve));
 	await launchLocked();
-	await setAppState('background');
+	await setAppState(BEHIND_A_DIALOG);
 	await act(async () => answer(isPassed));
 	await setAppState('active');
 	expect(deviceLock.prompts).toHaveLength(1);
@@ -130,10 +133,11 @@ test('picking a file does not lock the app, unless the phone is left there', asy
 	let closePicker;
 	files.whilePicking = () => new Promise((resolve) => (closePicker = resolve));
 	await press('Import backup');
-	await returnAt('2027-02-10T09:01');
+	await setAppState(BEHIND_A_DIALOG);
+	await setAppState('active');
 	expect(heading('Settings')).toBeOnTheScreen();
 
-	await returnAt('2027-02-10T09:30');
+	await returnAt(Platform.OS === 'android' ? '2027-02-10T09:30' : '2027-02-10T09:01');
 	expectOnlyTheLock();
 	await act(async () => closePicker());
 });
