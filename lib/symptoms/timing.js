@@ -62,6 +62,8 @@ export function timingOf({ start, duration }, stored, now) {
 	if (keepsDuration && (keepsStart || durationMin === undefined))
 		lastDay = ongoing ? lastDayOf(stored) : stored.lastDay;
 	else if (ongoing) lastDay = dayOf(now);
+	// Clearing "still going" ends the log, which keeps the days that were confirmed.
+	else if (stored?.ongoing && durationMin === undefined) lastDay = stored.lastDay;
 	return { startedAt, durationMin, ongoing, ...coveringThrough(day, lastDay) };
 }
 

@@ -80,6 +80,11 @@ describe('still going', () => {
 		expect(endedLog(going, now)).toEqual({ ...going, ongoing: undefined, durationMin: 4 * 1440 });
 	});
 
+	test('clearing it in the form keeps the days that were confirmed', () => {
+		const ended = submit({ duration: { choice: null } }, unconfirmed);
+		expect(ended).toEqual({ ...unconfirmed, ongoing: undefined });
+	});
+
 	test('ending it later adds no days and invents no duration, also after an edit', () => {
 		const ended = endedLog(unconfirmed, now);
 		expect(ended).toEqual({ ...unconfirmed, ongoing: undefined });
