@@ -1,15 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/choice';
+import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { SIDES } from '@/lib/backup/clashes';
+import { nearestStep } from '@/lib/medicines/steps';
+import { scheduleText } from '@/lib/medicines/wording';
+import { joined } from '@/lib/records';
 
 /** Asks which side's medicine stays active, showing each one's plan. */
 export function ClashField({ clash, value, onChange, showsError }) {
 	const { t } = useTranslation();
 	const format = useFormat();
-	const planText = ({ dose, times }) =>
-		[dose, ...times.map(format.time)].filter(Boolean).join(', ');
+	const today = useToday();
+	function planText(medicine) {
+		const step = nearestStep(medicine, today);
+		return joined(step.dose, scheduleText(step, { t, format }));
+	}
 	return (
 		<ChoiceField
 			fills

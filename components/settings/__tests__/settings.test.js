@@ -172,6 +172,8 @@ test('a merge waits for a choice between two active medicines of one name', asyn
 	await press('Merge');
 	expect(screen.getByRole('alert')).toHaveTextContent(/Choose one/);
 
+	const ownPlan = /^This device: 5 mg · Every day · 0?8:00/;
+	expect(screen.getByRole('radio', { name: ownPlan })).toBeOnTheScreen();
 	await press(/^The backup: 10 mg/, 'radio');
 	await press('Merge');
 	expect(screen.getByText('Backup imported')).toBeOnTheScreen();
