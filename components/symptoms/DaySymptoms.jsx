@@ -20,7 +20,7 @@ export function DaySymptoms({ day }) {
 			{(logs.length > 0 || mark) && (
 				<TitledCard title={t('common.places.symptoms')} icon="activity">
 					{logs.map((log) => (
-						<LogRow key={log.id} log={log} className="p-0" onOpen={setEdited} />
+						<LogRow key={log.id} log={log} shownDay={day} className="p-0" onOpen={setEdited} />
 					))}
 					{logs.length === 0 && <ClearDay mark={mark} label={t('symptoms.clear.day')} />}
 					{/* A later log overrules the mark, but its triggers still count for the day. */}

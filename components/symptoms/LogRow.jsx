@@ -8,10 +8,10 @@ import { logLines } from '@/lib/symptoms/wording';
 import { Severity } from './Severity';
 
 /** One log, which a tap opens. Among logs of one type, `byDate` titles it by its time instead. */
-export function LogRow({ log, byDate, onOpen, className }) {
+export function LogRow({ log, byDate, shownDay, onOpen, className }) {
 	const { t } = useTranslation();
 	const name = useNames('symptomTypes').get(log.symptomTypeId);
-	const context = { today: useToday(), triggerNames: useNames('triggers') };
+	const context = { today: useToday(), shownDay, triggerNames: useNames('triggers') };
 	const [when, ...rest] = logLines(log, context, { t, format: useFormat() });
 	const spoken = [t('symptoms.log.spoken', { name, severity: log.severity }), when, ...rest];
 	return (

@@ -2,7 +2,7 @@
 import { sortedBy } from '../lists';
 import { nameKey } from '../text';
 
-export const STARTERS = {
+const STARTERS = {
 	symptomTypes: [
 		'fatigue',
 		'numbness',

@@ -1,5 +1,6 @@
 // Logs in words. `wording` is `{ t, format }`.
 import { shiftDay } from '../days';
+import { joined } from '../records';
 import { lastDayOf } from './days';
 import { UNIT_MINUTES } from './timing';
 
@@ -36,12 +37,15 @@ export const triggersText = (triggerIds, names, t) =>
 		value: triggerIds.map((id) => names.get(id)).join(', '),
 	});
 
-/** When it was, then the rest of what it holds. Some lines may be empty. */
-export function logLines(log, { today, triggerNames }, wording) {
+/**
+ * When it was, then the rest of what it holds. Some lines may be empty. Under the heading of
+ * `shownDay`, a log that started on that day needs only its time.
+ */
+export function logLines(log, { today, shownDay, triggerNames }, wording) {
 	const { t, format } = wording;
-	const joined = (...parts) => parts.filter(Boolean).join(' · ');
+	const time = format.timeAt(log.startedAt);
 	return [
-		`${dayText(log.day, today, wording)}, ${format.timeAt(log.startedAt)}`,
+		log.day === shownDay ? time : `${dayText(log.day, today, wording)}, ${time}`,
 		joined(
 			lengthText(log, wording),
 			log.course && t(`symptoms.courses.${log.course}`),

@@ -91,6 +91,10 @@ test('a day with nothing written still shows its other records', async () => {
 		],
 	});
 	expect(await screen.findByText(/Knee pain/)).toBeOnTheScreen();
+	// The page is headed by its date, so the row gives only the time.
+	expect(
+		screen.getByRole('button', { name: /^Knee pain, severity 6\. \d+:\d\d/ }),
+	).toBeOnTheScreen();
 });
 
 test('an address that is no day leads to the Journal', async () => {
