@@ -10,7 +10,9 @@ const dayFrom = (field) => (record) =>
 function spanDaysFrom(start, end) {
 	return (span) => {
 		const day = span.day ?? dayOf(span[start]);
-		if (!span[end] || span.lastDay) return { ...span, day };
+		// The instant says whether it has ended. A last day without one could not be edited.
+		if (!span[end]) return { ...span, day, lastDay: undefined };
+		if (span.lastDay) return { ...span, day };
 		return { ...span, day, lastDay: [day, dayOf(span[end])].sort()[1] };
 	};
 }

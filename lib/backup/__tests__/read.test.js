@@ -125,6 +125,13 @@ describe('what a minimal file leaves out', () => {
 		expect(records.hospitalStays[0]).toMatchObject({ day: '2027-01-04', lastDay: '2027-01-05' });
 	});
 
+	test('an episode with a last day and no end is ongoing', async () => {
+		const { episodes } = await adopted((file) =>
+			Object.assign(file.episodes[0], { endedAt: null, lastDay: '2027-01-05' }),
+		);
+		expect(episodes[0].lastDay).toBeUndefined();
+	});
+
 	test('a medicine is tracked from its latest dose, or else from the import', async () => {
 		const { medicines } = await adopted((file) => file.medicines.push(dailyMedicine('new')));
 		expect(medicines[0].trackedFrom).toBe('2027-01-05T22:00:00.000Z');
