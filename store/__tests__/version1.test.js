@@ -1,4 +1,5 @@
 // These fixtures stand for users' files and phones. When a test here fails, change the app.
+import { RECORD_SCHEMAS } from '@/schemas/backup';
 import { disk } from '@/testing/asyncStorage';
 import { comparable, fixtureText, pickedFile, storedRecords } from '@/testing/backups';
 import { seedRecords } from '@/testing/records';
@@ -13,7 +14,29 @@ async function restore(name) {
 	return storedRecords();
 }
 
+/** The paths of a schema's fields that none of `values` fills. */
+function unfilledFields({ def }, values, path) {
+	const inner = def.out ?? def.innerType ?? def.element;
+	if (inner) return unfilledFields(inner, values.flat(), path);
+	const filled = values.filter((value) => value != null);
+	if (!filled.length) return [path];
+	return Object.entries(def.shape ?? {}).flatMap(([name, field]) =>
+		unfilledFields(
+			field,
+			filled.map((value) => value[name]),
+			`${path}.${name}`,
+		),
+	);
+}
+
 beforeEach(() => jest.useFakeTimers({ now: new Date(fullBackup.exportedAt) }));
+
+test('the full fixture fills every field of every record schema', () => {
+	const unfilled = Object.entries(RECORD_SCHEMAS).flatMap(([collection, schema]) =>
+		unfilledFields(schema, [fullBackup[collection]].flat(), collection),
+	);
+	expect(unfilled).toEqual([]);
+});
 
 test('a version 1 backup imports with every field', async () => {
 	expect(await restore('backup-v1-full.json')).toMatchObject(comparable(fullBackup));
