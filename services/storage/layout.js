@@ -1,5 +1,5 @@
 // How records are laid out in the key-value store. docs/storage.md explains the protocol.
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 export const ROOT_KEY = 'care/root';
 
 const PAGE_PREFIX = 'care/page/';
