@@ -54,8 +54,8 @@ export const reminderLabels = (t) => ({
 		journal: t('reminders.kinds.journal'),
 	},
 	buttons: {
-		taken: t('reminders.buttons.taken'),
-		skipped: t('reminders.buttons.skipped'),
-		snooze: t('reminders.buttons.snooze', { minutes: SNOOZE_MINUTES }),
+		taken: t('doses.status.taken'),
+		skipped: t('doses.status.skipped'),
+		snooze: t('reminders.snooze', { minutes: SNOOZE_MINUTES }),
 	},
 });
