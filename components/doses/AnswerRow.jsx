@@ -4,15 +4,18 @@ import { Button } from '@/components/ui/button';
 import { Tap } from '@/components/ui/tap';
 import { useWording } from '@/hooks/useDoses';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
-import { doseTitle } from '@/lib/medicines/wording';
+import { doseTitle, dueText } from '@/lib/medicines/wording';
 import { DoseLabel } from './DoseLabel';
 import { DoseStatus } from './DoseStatus';
 
 const UNSEEN = { opacity: 0, pointerEvents: 'none' };
 
-/** "Baclofen 10 mg, 14:00" */
-export const doseName = ({ medicine, dose }, { format }) =>
-	`${doseTitle(medicine, dose.dose)}, ${format.time(slotOf(dose))}`;
+/** "Baclofen 10 mg, 14:00". Another day's dose says its day, since today's may be beside it. */
+export function doseName({ medicine, dose }, wording) {
+	const when =
+		dose.day === wording.today ? wording.format.time(slotOf(dose)) : dueText(dose, wording);
+	return `${doseTitle(medicine, dose.dose)}, ${when}`;
+}
 
 /**
  * Holds a control. Once `isSpent`, the control keeps its room unseen, so that nothing moves and a

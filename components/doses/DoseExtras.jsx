@@ -9,7 +9,10 @@ import { isSpacedOut, nearestStep } from '@/lib/medicines/steps';
 import { lastSitesText } from '@/lib/medicines/wording';
 import { doseName } from './AnswerRow';
 
-/** Sites and moving. The line keeps its height whichever of them applies. */
+/**
+ * Sites, moving, and the day of a late dose, which may only have been recorded late. The line keeps
+ * its height whichever of them applies.
+ */
 export function DoseExtras({ entry, onOpen }) {
 	const wording = useWording();
 	const { t } = wording;
@@ -34,9 +37,10 @@ export function DoseExtras({ entry, onOpen }) {
 					{lastSitesText(sites, wording)}
 				</Text>
 			)}
-			<View className="min-h-12 items-start">
+			<View className="min-h-12 flex-row flex-wrap items-start gap-x-2">
 				{canBeMoved(medicine, dose) && action('move', t('doses.move.title'))}
 				{isInjection && dose.status === 'taken' && action('site', t('doses.site'))}
+				{dose.takenOn && action('answer', t('doses.changeDay'))}
 			</View>
 		</>
 	);

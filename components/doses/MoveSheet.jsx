@@ -3,7 +3,7 @@ import { Bound, FormSheet } from '@/components/ui/form';
 import { Text } from '@/components/ui/text';
 import { TimeField } from '@/components/ui/time-field';
 import { useNow } from '@/hooks/useClock';
-import { useWording } from '@/hooks/useDoses';
+import { useLatestDoses, useWording } from '@/hooks/useDoses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { slotOf } from '@/lib/medicines/doseStatus';
 import { moveLimits } from '@/lib/medicines/upcoming';
@@ -17,7 +17,10 @@ const SCHEMA = moveFormSchema(isFuture);
 export default function MoveSheet({ medicine, dose, onClose }) {
 	const wording = useWording();
 	const { t } = wording;
-	const limits = moveLimits(medicine, dose, useNow());
+	const doses = (useLatestDoses([medicine]) ?? []).filter(
+		({ medicineId }) => medicineId === medicine.id,
+	);
+	const limits = moveLimits(medicine, dose, doses, useNow());
 	const day = dose.day > limits.min ? dose.day : limits.min;
 	const form = useSchemaForm(SCHEMA, { day, slot: slotOf(dose) });
 	const save = async (place) =>

@@ -28,7 +28,11 @@ export default function MedicineSheet({ medicine, onClose }) {
 	const form = useSchemaForm(medicineFormSchema(format.decimalMark()), initial);
 	const steps = useWatch({ control: form.control, name: 'steps' });
 	const [showsAll, setShowsAll] = useState(initial.steps.length > 1 || initial.instruction !== '');
-	const forms = MEDICINE_FORMS.map((value) => ({ value, label: t(`medicines.forms.${value}`) }));
+	const forms = MEDICINE_FORMS.map((value) => ({
+		value,
+		label: t(`medicines.forms.${value}`),
+		className: 'min-w-[6rem] grow',
+	}));
 
 	async function save(fields) {
 		const isNewName = fields.name !== medicine?.name;

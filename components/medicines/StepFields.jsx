@@ -74,6 +74,7 @@ export function StepFields({ index }) {
 		value,
 		label: capitalised(format.shortWeekday(value)),
 		'aria-label': format.weekday(value),
+		className: 'min-w-[4.5rem] grow',
 	}));
 
 	return (

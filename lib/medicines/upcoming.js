@@ -2,7 +2,7 @@ import { dayOf, HOUR_MS, shiftDay } from '@/lib/days';
 import { indexById, sortedBy } from '@/lib/lists';
 import { takenDoses } from './agenda';
 import { todayAfterEdit } from './changeDay';
-import { dueTime, isAhead, placeOf, takenAt } from './doseStatus';
+import { dueTime, isAhead, isScheduled, placeOf, takenAt } from './doseStatus';
 import { newDose } from './reconcile';
 import { planSlots, slotFinder } from './slots';
 import { stepOn } from './steps';
@@ -37,11 +37,20 @@ export function previewDoses(medicine, doses, now) {
 		.map((dose) => ({ ...dose, dose: stepOn(medicine, dose.day)?.dose ?? dose.dose }));
 }
 
-/** The `{ min, max }` days that a dose can move to: from today until the eve of the next one. */
-export function moveLimits(medicine, dose, now) {
+/**
+ * The `{ min, max }` days that a dose can move to: from today on, and strictly between the doses
+ * before and after it, wherever those were moved to or taken. `doses` are the medicine's latest.
+ */
+export function moveLimits(medicine, dose, doses, now) {
 	const { day } = placeOf(dose);
 	const [next] = planSlots(medicine, shiftDay(day, 1), [{ ...dose, status: 'missed' }], now);
-	return { min: dayOf(now), max: next && shiftDay(next.day, -1) };
+	const daysWhere = (isOnThatSide) =>
+		doses
+			.filter((other) => isScheduled(other) && isOnThatSide(placeOf(other).day))
+			.map((other) => other.takenOn ?? other.day);
+	const before = [shiftDay(dayOf(now), -1), ...daysWhere((other) => other < day)].sort().pop();
+	const [after] = [...(next ? [next.day] : []), ...daysWhere((other) => other > day)].sort();
+	return { min: shiftDay(before, 1), max: after && shiftDay(after, -1) };
 }
 
 /** `{ next, hours }`: a medicine's next pending dose, and the real time since the last one taken. */

@@ -34,14 +34,14 @@ export const lastTakenText = ([last], wording) =>
 export const lastSitesText = (sites, { t }) =>
 	t('doses.lastSites', { sites: sites.map((site) => t(`doses.sites.${site}`)).join(', ') });
 
-/** "6 taken · 2 skipped · 2 missed (1 not recorded)". A brief one leaves out the zeros. */
+/** "6 taken · 2 skipped · 2 missed" over "(1 not recorded)". A brief one leaves out the zeros. */
 export function countsText(counts, { t }, { isBrief = false } = {}) {
 	const counted = (status) => t(`doses.counts.${status}`, { count: counts[status] });
 	const text = ['taken', 'skipped', 'missed']
 		.filter((status) => !isBrief || counts[status])
 		.map(counted)
 		.join(' · ');
-	return counts.notRecorded ? `${text} (${counted('notRecorded')})` : text;
+	return counts.notRecorded ? `${text}\n(${counted('notRecorded')})` : text;
 }
 
 export const percentText = ({ percent }, { t }) =>

@@ -181,6 +181,36 @@ describe('Today', () => {
 		expect((await storedDoses()).map((dose) => dose.status)).not.toContain('missed');
 	});
 
+	test('a dose cannot be moved onto the day of the one before it', async () => {
+		await launchWith([medicineRecord(everyDays(7, { startDate: '2027-02-10' }))]);
+		await press('Taken: Baclofen 10 mg, 08:00');
+		await relaunchApp({ url: '/medicines/baclofen' });
+		await press('Move this dose');
+		await press(/^New date/);
+		for (const day of [10, 24]) expect(button(new RegExp(` ${day} February`))).toBeDisabled();
+		for (const day of [11, 23]) expect(button(new RegExp(` ${day} February`))).toBeEnabled();
+	});
+
+	test('an overdue dose that was only recorded late gets its real day, and the next follows it', async () => {
+		const steps = [everyDays(28, { startDate: '2027-02-10', fromLastDose: true })];
+		await launchWith([medicineRecord({ steps })]);
+		await returnAt('2027-02-15T09:00');
+		await press(/^Taken: /);
+		await press(/^Change day/);
+		await press(/^Day taken/);
+		await press(/ 10 February/);
+		await press('Save');
+		expect(await storedDoses()).toMatchObject([{ status: 'taken' }, { day: '2027-03-10' }]);
+	});
+
+	test('last night’s dose and tonight’s have different names', async () => {
+		await launchWith([medicineRecord({ times: ['20:00'] })]);
+		await returnAt('2027-02-11T00:30');
+		await press('Taken: Baclofen 10 mg, yesterday at 20:00');
+		expect(button('Taken: Baclofen 10 mg, 20:00')).toBeEnabled();
+		expect(await dosesOn('2027-02-10')).toMatchObject([{ status: 'taken' }]);
+	});
+
 	test('P5: an injection takes a site, and the last three are shown', async () => {
 		const plan = { form: 'injection', scheduleType: 'weekdays', weekdays: [1, 3, 5] };
 		const trackedFrom = '2027-02-01T06:00:00.000Z';
