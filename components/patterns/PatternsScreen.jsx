@@ -55,6 +55,8 @@ export function PatternsScreen() {
 	return (
 		<Screen title={t('common.places.patterns')}>
 			<ScreenList
+				// It holds no control, so a keyboard needs this to scroll it.
+				tabIndex={0}
 				data={pairs}
 				initialNumToRender={1}
 				maxToRenderPerBatch={1}
