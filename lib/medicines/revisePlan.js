@@ -30,7 +30,11 @@ function revisedSteps(medicine, entered, today) {
 	const running = nearestStep(medicine, today);
 	const wasFollowed =
 		running.startDate < today && !(medicine.trackedFrom && dayOf(medicine.trackedFrom) >= today);
-	const isReplaced = !isSameRegimen(running, entered[0]) || entered[0].startDate >= today;
+	// A plan that had ended starts again today, so that the break stays in its history.
+	const isReplaced =
+		!isSameRegimen(running, entered[0]) ||
+		entered[0].startDate >= today ||
+		endsBefore(running, shiftDay(today, -1));
 	const ahead = since(entered, today);
 	if (wasFollowed && isReplaced && ahead.length)
 		return [...until(steps, shiftDay(today, -1)), ...ahead];

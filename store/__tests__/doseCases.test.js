@@ -1,6 +1,7 @@
 import { eachDay, lastDays, timeOf } from '@/lib/days';
 import { adherenceOf } from '@/lib/medicines/adherence';
 import { isNotRecorded } from '@/lib/medicines/doseStatus';
+import { planChanges } from '@/lib/medicines/planChanges';
 import {
 	addPlan,
 	answerAt,
@@ -44,6 +45,21 @@ describe('editing', () => {
 		expect(await storedDoses({ from: '2027-02-10', to: '2027-02-11' })).toMatchObject([
 			{ day: '2027-02-10', slot: '08:00' },
 			{ day: '2027-02-11', slot: '10:00' },
+		]);
+	});
+
+	test('an ended plan that is extended later keeps its break', async () => {
+		await startAt('2027-02-01T07:00');
+		const { id } = await addPlan(step({ endDate: '2027-02-05' }));
+		await openAt('2027-03-10T09:00');
+		expect(planChanges(await editMedicine(id, { steps: [step()] }))).toMatchObject([
+			{ kind: 'start', day: '2027-02-01' },
+			{ kind: 'stop', day: '2027-02-05' },
+			{ kind: 'start', day: '2027-03-10' },
+		]);
+		expect(await days({ from: '2027-02-05', to: '2027-03-11' })).toEqual([
+			'2027-02-05',
+			'2027-03-11',
 		]);
 	});
 
