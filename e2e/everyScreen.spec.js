@@ -3,7 +3,7 @@ const { expect, test } = require('@playwright/test');
 
 const { prepareApp } = require('./support/app');
 const { layoutFaults } = require('./support/layoutFaults');
-const { goTo, PLACES, records, settled } = require('./support/places');
+const { goTo, PLACES, records, settled, STATES } = require('./support/places');
 
 async function axeFaults(page) {
 	const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -31,7 +31,8 @@ for (const [name, place] of Object.entries(PLACES)) {
 
 		for (const language of ['en', 'it', 'fr']) {
 			await page.setViewportSize({ width: 360, height: 740 });
-			await prepareApp(page, { records, profile: { locale: language } });
+			const state = { records, profile: { locale: language }, ...STATES[name] };
+			if (state.records) await prepareApp(page, state);
 			await goTo(page, place, language);
 			for (const colorScheme of language === 'en' ? ['dark', 'light'] : []) {
 				await page.emulateMedia({ colorScheme });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -22,10 +21,24 @@ const SHEETS = {
 	},
 };
 
-/** The menu is not a sheet, since iOS cannot close one and open the next at the same moment. */
-export function QuickAdd() {
+/** It sits in the header: floating, it would cover the column of Taken buttons. */
+export function QuickAddButton({ shown, show }) {
 	const { t } = useTranslation();
-	const [shown, show] = useState(null);
+	const isOpen = shown === 'menu';
+	return (
+		<AddButton
+			className="mr-2"
+			icon={isOpen ? 'x' : 'plus'}
+			label={t('today.quickAdd')}
+			aria-expanded={isOpen}
+			onPress={() => show(isOpen ? null : 'menu')}
+		/>
+	);
+}
+
+/** The menu is not a sheet, since iOS cannot close one and open the next at the same moment. */
+export function QuickAdd({ shown, show }) {
+	const { t } = useTranslation();
 	const isOpen = shown === 'menu';
 	const ChosenSheet = SHEETS[shown]?.Sheet;
 	const close = () => show(null);
@@ -33,7 +46,7 @@ export function QuickAdd() {
 		<>
 			{isOpen && (
 				<View
-					className="absolute inset-0 justify-end bg-scrim p-4 pb-20"
+					className="absolute inset-0 bg-scrim p-4"
 					onStartShouldSetResponder={() => true}
 					onResponderRelease={close}
 				>
@@ -57,12 +70,6 @@ export function QuickAdd() {
 					</ScrollView>
 				</View>
 			)}
-			<AddButton
-				icon={isOpen ? 'x' : 'plus'}
-				label={t('today.quickAdd')}
-				aria-expanded={isOpen}
-				onPress={() => show(isOpen ? null : 'menu')}
-			/>
 			{ChosenSheet && <ChosenSheet onClose={close} />}
 		</>
 	);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
@@ -14,15 +15,17 @@ import { useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
 import { capitalised } from '@/lib/format';
-import { QuickAdd } from './QuickAdd';
+import { QuickAdd, QuickAddButton } from './QuickAdd';
 
 export function TodayScreen() {
 	const { t } = useTranslation();
 	const { displayName } = useProfile();
 	const date = capitalised(useFormat().longDay(useToday()));
+	const [shown, show] = useState(null);
 	return (
 		<Screen
 			isTab
+			actions={<QuickAddButton shown={shown} show={show} />}
 			title={t('common.tabs.today')}
 			subtitle={displayName ? t('today.greeting', { name: displayName, date }) : date}
 		>
@@ -41,7 +44,7 @@ export function TodayScreen() {
 					<NextAppointmentCard />
 				</AfterPaint>
 			</ScreenScroll>
-			<QuickAdd />
+			<QuickAdd shown={shown} show={show} />
 		</Screen>
 	);
 }

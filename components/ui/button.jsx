@@ -50,13 +50,13 @@ export function IconButton({ label, icon, tone, className, disabled, ...props })
 	);
 }
 
-/** The round button that floats over a screen's bottom corner. */
-export function AddButton({ icon = 'plus', ...props }) {
+/** The round button. It floats over a screen's bottom corner, unless `className` places it. */
+export function AddButton({ icon = 'plus', className = 'absolute bottom-4 right-4', ...props }) {
 	return (
 		<IconButton
 			icon={icon}
 			tone="on-primary"
-			className="absolute bottom-4 right-4 h-14 w-14 bg-primary"
+			className={cn('h-14 w-14 bg-primary', className)}
 			{...props}
 		/>
 	);

@@ -36,11 +36,19 @@ export function Screen({ title, subtitle, isTab = false, actions, children }) {
 		>
 			<View
 				className={
-					isTab ? 'flex-row items-center pb-2 pl-4 pr-2 pt-3' : 'flex-row items-center px-1 py-1'
+					isTab
+						? 'flex-row flex-wrap items-center justify-end pb-2 pl-4 pr-2 pt-3'
+						: 'flex-row items-center px-1 py-1'
 				}
 			>
 				{!isTab && <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />}
-				<View className="min-h-12 flex-1 justify-center">
+				<View
+					className={
+						isTab
+							? 'min-h-12 shrink grow basis-[8rem] justify-center'
+							: 'min-h-12 flex-1 justify-center'
+					}
+				>
 					<Heading level={1} variant={isTab ? 'title' : 'heading'}>
 						{title}
 					</Heading>

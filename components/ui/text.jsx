@@ -6,7 +6,7 @@ import { cn } from '@/lib/cn';
 const textClasses = cva('', {
 	variants: {
 		variant: {
-			title: 'text-xl font-bold',
+			title: 'text-xl font-bold web:text-[min(1.75rem,42px)] web:leading-tight',
 			heading: 'text-lg font-semibold',
 			strong: 'text-base font-semibold',
 			body: 'text-base',
@@ -29,7 +29,15 @@ const textClasses = cva('', {
 });
 
 export function Text({ variant, tone, className, ...props }) {
-	return <NativeText className={cn(textClasses({ variant, tone }), className)} {...props} />;
+	// A title is large already; doubled, one word would not fit across a small phone.
+	const growth = variant === 'title' ? 1.5 : undefined;
+	return (
+		<NativeText
+			maxFontSizeMultiplier={growth}
+			className={cn(textClasses({ variant, tone }), className)}
+			{...props}
+		/>
+	);
 }
 
 export function Heading({ level = 2, variant = 'heading', ...props }) {

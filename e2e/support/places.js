@@ -1,3 +1,4 @@
+const { LANGUAGES } = require('../../constants/profile');
 const { exampleBackup } = require('../../scripts/exampleRecords');
 const { entitlements, savedSummary } = require('../../testing/premiumRecords');
 const { patternOf } = require('./strings');
@@ -11,9 +12,53 @@ const symptom = `/symptoms/${records.symptomTypes[0].id}`;
 const medicine = `/medicines/${records.medicines[0].id}`;
 const lab = `/labs/${records.labTests[0].id}`;
 
-/** Every route and sheet: a URL, then the controls to press, each a string's key or a pattern. */
+const injection = {
+	medicines: [
+		{
+			...records.medicines[0],
+			form: 'injection',
+			scheduleType: 'intervalDays',
+			intervalDays: 7,
+			times: ['08:00'],
+			startDate: '2027-02-10',
+		},
+	],
+};
+
+/** What a place starts from, where that is not `records` on the usual morning. */
+const STATES = {
+	onboarding: { records: null },
+	'empty today': { records: {} },
+	'locked summary': { records: {} },
+	'catch-up': { now: '2027-02-14T09:00+01:00' },
+	'catch-up by day': { now: '2027-02-14T09:00+01:00' },
+	'move dose': { records: injection },
+	'injection site': { records: injection },
+};
+
+const chooseLanguage = (page, language) =>
+	page.getByRole('radio', { name: LANGUAGES[language] }).click();
+
+async function pickBackup(page, language) {
+	const choosing = page.waitForEvent('filechooser');
+	await page.getByRole('button', { name: patternOf('backup.import', language) }).click();
+	await (await choosing).setFiles('testing/fixtures/backup-v1-full.json');
+	await page.getByRole('dialog').waitFor();
+}
+
+/** Every route and sheet: a URL, then steps, each a control's string key, its pattern or a function. */
 const PLACES = {
+	onboarding: ['/', chooseLanguage],
+	'empty today': ['/'],
 	today: ['/'],
+	'catch-up': ['/'],
+	'catch-up by day': ['/', 'doses.catchUp.byDay'],
+	'move dose': ['/', 'doses.move.title'],
+	'injection site': ['/', 'doses.status.taken', 'doses.site'],
+	'locked summary': ['/summary'],
+	'import preview': ['/settings', pickBackup],
+	'name sheet': ['/settings', 'settings.name'],
+	'no-symptom triggers': ['/', 'symptoms.clear.today', 'symptoms.clear.addTriggers'],
 	'quick add': ['/', 'today.quickAdd'],
 	'check-in': ['/', 'journal.moodName'],
 	'quick symptom': ['/', 'symptoms.card.log'],
@@ -91,6 +136,10 @@ async function goTo(page, [url, ...controls], language) {
 	await page.goto(url);
 	await page.getByRole('heading', { level: 1 }).waitFor();
 	for (const control of controls) {
+		if (typeof control === 'function') {
+			await control(page, language);
+			continue;
+		}
 		const name = typeof control === 'string' ? patternOf(control, language) : control;
 		const [button, ...others] = ['button', 'radio', 'switch', 'link'].map((role) =>
 			page.getByRole(role, { name }),
@@ -103,4 +152,4 @@ async function goTo(page, [url, ...controls], language) {
 	await settled(page);
 }
 
-module.exports = { goTo, PLACES, records, settled };
+module.exports = { goTo, PLACES, records, settled, STATES };
