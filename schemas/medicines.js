@@ -44,6 +44,8 @@ const step = z.object({
 	anchorDate: optional(day),
 });
 
+const place = z.object({ day, slot: time });
+
 export const medicineFields = {
 	name: requiredText(),
 	form: oneOf(MEDICINE_FORMS),
@@ -62,6 +64,8 @@ export const medicineSchema = record({
 	/** The first day whose doses follow the plan as it is now. Earlier days keep what they have. */
 	plannedFrom: optional(day),
 	stoppedOn: optional(day),
+	/** While it is stopped, the moved doses that were still ahead. */
+	rebooked: optional(listOf(z.object({ day, slot: time, movedFrom: place }))),
 	supply: optional(z.object({ count: wholeNumber(0, MOST_SUPPLY), countedAt: instant })),
 });
 
@@ -87,6 +91,6 @@ export const doseEventSchema = record({
 	/** Its time had passed when the medicine was added, so it counts only if answered. */
 	offered: optional(flag),
 	/** The place in the plan that a moved dose fills. */
-	movedFrom: optional(z.object({ day, slot: time })),
+	movedFrom: optional(place),
 	...doseNoteFields,
 });

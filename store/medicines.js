@@ -1,7 +1,9 @@
+import { dayOf } from '@/lib/days';
 import { todayAfterEdit, todayAfterResume } from '@/lib/medicines/changeDay';
 import {
 	editedMedicine,
 	newMedicine,
+	rebookedDoses,
 	resumedMedicine,
 	stoppedMedicine,
 } from '@/lib/medicines/revisePlan';
@@ -16,14 +18,14 @@ export const addMedicine = (fields) =>
 		return medicine;
 	});
 
-/** Stores `revise(medicine, now)`, with `decideToday` giving the changes to today's doses. */
+/** Stores `revise(medicine, now, transaction)`, with `decideToday` giving the changes to today's doses. */
 const changeMedicine = (id, revise, decideToday) =>
 	transact(async (transaction) => {
 		const { read, put, now } = transaction;
 		// The days so far get their doses from the plan as it was.
 		await updateDoses(transaction);
 		const stored = (await read('medicines')).find((medicine) => medicine.id === id);
-		const medicine = put('medicines', revise(stored, now));
+		const medicine = put('medicines', await revise(stored, now, transaction));
 		if (decideToday && medicine.active) {
 			const doses = (await readLatestDoses(transaction, [medicine])).get(id) ?? [];
 			writeDoses(transaction, decideToday(medicine, doses, +now));
@@ -36,9 +38,20 @@ const changeMedicine = (id, revise, decideToday) =>
 export const editMedicine = (id, fields) =>
 	changeMedicine(id, (medicine, now) => editedMedicine(medicine, fields, now), todayAfterEdit);
 
-export const stopMedicine = (id) => changeMedicine(id, stoppedMedicine);
+export const stopMedicine = (id) =>
+	changeMedicine(id, async (medicine, now, { read }) =>
+		stoppedMedicine(medicine, now, await read('doseEvents', { from: dayOf(now) })),
+	);
 
-export const resumeMedicine = (id) => changeMedicine(id, resumedMedicine, todayAfterResume);
+export const resumeMedicine = (id) =>
+	changeMedicine(
+		id,
+		(medicine, now, transaction) => {
+			writeDoses(transaction, { saved: rebookedDoses(medicine, now) });
+			return resumedMedicine(medicine, now);
+		},
+		todayAfterResume,
+	);
 
 /** Records how many doses are left as of now. Without a count, the supply is no longer followed. */
 export const countSupply = (id, count) =>

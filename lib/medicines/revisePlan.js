@@ -1,5 +1,7 @@
 // Edits, stops and restarts. What a plan said about past days stays as it was.
 import { dayOf, shiftDay } from '@/lib/days';
+import { isAhead } from './doseStatus';
+import { newDose } from './reconcile';
 import { endsBefore, isSameRegimen, nearestStep, stepsOf, withSteps } from './steps';
 
 /** The steps that an edit may change, as they were entered: those not yet over, or the last. */
@@ -64,14 +66,30 @@ export function editedMedicine(medicine, { steps, ...fields }, now) {
 	);
 }
 
-export const stoppedMedicine = (medicine, now) => ({
-	...medicine,
-	active: false,
-	stoppedOn: dayOf(now),
-});
+/** The plan cannot make a moved dose again, so those among `doses` are noted for a restart. */
+export function stoppedMedicine(medicine, now, doses = []) {
+	const rebooked = doses
+		.filter((dose) => dose.medicineId === medicine.id && dose.movedFrom && isAhead(dose, +now))
+		.map(({ day, slot, movedFrom }) => ({ day, slot, movedFrom }));
+	return {
+		...medicine,
+		active: false,
+		stoppedOn: dayOf(now),
+		rebooked: rebooked.length ? rebooked : undefined,
+	};
+}
+
+/** The moved doses that a stop took away and whose time is still to come. */
+export const rebookedDoses = (medicine, now) =>
+	(medicine.rebooked ?? [])
+		.map(({ movedFrom, ...place }) => ({
+			...newDose(medicine, { ...place, step: nearestStep(medicine, movedFrom.day) }),
+			movedFrom,
+		}))
+		.filter((dose) => isAhead(dose, +now));
 
 /** The medicine in use again, with the days since it was stopped as a gap in its plan. */
-export function resumedMedicine({ stoppedOn, ...medicine }, now) {
+export function resumedMedicine({ stoppedOn, rebooked, ...medicine }, now) {
 	const today = dayOf(now);
 	const resumed = { ...medicine, active: true, plannedFrom: shiftDay(today, 1) };
 	const steps = stepsOf(medicine);

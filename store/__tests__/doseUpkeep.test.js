@@ -86,6 +86,21 @@ describe('changes to a plan', () => {
 		expect(await days()).toEqual(['2027-03-05', '2027-09-05']);
 	});
 
+	test('a rebooked dose goes with a stop, and comes back with a resume before its day', async () => {
+		await startAt('2027-02-01T07:00');
+		const { id } = await addPlan(everyMonths(6, { fromLastDose: true }));
+		await openAt('2027-02-03T09:00');
+		await moveDose((await dosesOn('2027-02-01'))[0], { day: '2027-03-05', slot: '10:00' });
+		const booked = await days();
+		await stopMedicine(id);
+		expect(await days()).toEqual([]);
+
+		await openAt('2027-02-10T09:00');
+		await resumeMedicine(id);
+		expect(await days()).toEqual(booked);
+		expect(await dosesOn('2027-03-05')).toMatchObject([{ slot: '10:00', status: 'pending' }]);
+	});
+
 	test('doses missed under a clock set too far ahead are pending again', async () => {
 		await startAt('2027-02-10T07:00');
 		await addPlan(step());
