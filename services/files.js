@@ -2,13 +2,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { inSystemDialog } from './systemDialog';
 
 const OUTBOX = 'Outbox';
+const PICKED = 'DocumentPicker';
 
-// The others are where expo-print, expo-document-picker and the model's download leave their files.
-const CACHE_FOLDERS = [OUTBOX, 'Print', 'DocumentPicker', 'Download'];
+// The others are where expo-print and the model's download leave their files.
+const CACHE_FOLDERS = [OUTBOX, PICKED, 'Print', 'Download'];
 
 /** The share sheet does not say whether the file was saved or the sheet dismissed. */
 export const SHARING_CAN_BE_CANCELLED = true;
@@ -25,9 +27,18 @@ export async function shareTextFile({ name, text, mimeType }) {
 
 /** The `{ size, readText() }` of a file of any type that the user picks, or null. */
 export async function pickFile() {
-	const { canceled, assets } = await inSystemDialog(getDocumentAsync);
+	// iOS has already put a copy in the app's temporary folder, which is moved to where it gets swept.
+	const copyToCacheDirectory = Platform.OS !== 'ios';
+	const { canceled, assets } = await inSystemDialog(() =>
+		getDocumentAsync({ copyToCacheDirectory }),
+	);
 	if (canceled) return null;
 	const file = new File(assets[0].uri);
+	if (!copyToCacheDirectory) {
+		const folder = new Directory(Paths.cache, PICKED);
+		folder.create({ idempotent: true });
+		await file.move(folder, { overwrite: true });
+	}
 	return { size: file.size, readText: () => file.text() };
 }
 

@@ -26,10 +26,15 @@ export async function shareAsync(uri, { mimeType }) {
 	files.shared.push({ name: file.name, mimeType, text: file.exists ? await file.text() : null });
 }
 
-export async function getDocumentAsync() {
+export async function getDocumentAsync({ copyToCacheDirectory }) {
 	await files.whilePicking?.();
 	if (files.toPick === null) return { canceled: true, assets: null };
-	const copy = new File(Paths.cache, 'DocumentPicker', 'picked.json');
+	// Without the option, iOS hands over its own copy, which is in no folder that the app sweeps.
+	const copy = new File(
+		Paths.cache,
+		copyToCacheDirectory ? 'DocumentPicker' : 'Inbox',
+		'picked.json',
+	);
 	copy.create({ intermediates: true, overwrite: true });
 	copy.write(files.toPick);
 	return { canceled: false, assets: [{ uri: copy.uri }] };
