@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { lazyComponent } from '@/components/ui/lazy';
 import { useData } from '@/store/data';
+import { useOverlays } from '@/store/overlays';
 import { selectProfile } from '@/store/profile';
 
 const Onboarding = lazyComponent(() => import('@/components/onboarding/Onboarding'));
@@ -16,6 +17,13 @@ export function RecordsGate({ children }) {
 	const damage = useData((state) => state.damage);
 	const hasProfile = useData((state) => Boolean(selectProfile(state)));
 	const [acceptedKeys, accept] = useState([]);
+	const hasOpenSheet = useOverlays(({ openSheets }) => openSheets > 0);
+	const [showsProblem, setShowsProblem] = useState(false);
+
+	// Damage that an old month reveals waits for an open form, so that what was typed is not lost.
+	const hasProblem = status === 'failed' || damage.some(({ key }) => !acceptedKeys.includes(key));
+	const shouldShow = hasProblem && (showsProblem || !hasOpenSheet);
+	if (shouldShow !== showsProblem) setShowsProblem(shouldShow);
 
 	if (status === 'opening') return null;
 	if (status === 'waiting') {
@@ -23,7 +31,7 @@ export function RecordsGate({ children }) {
 			<EmptyState icon="copy" title={t('common.otherTabTitle')} text={t('common.otherTabText')} />
 		);
 	}
-	if (status === 'failed' || damage.some(({ key }) => !acceptedKeys.includes(key))) {
+	if (shouldShow) {
 		return <StorageProblem onContinue={() => accept(damage.map(({ key }) => key))} />;
 	}
 	return hasProfile ? children : <Onboarding />;

@@ -116,6 +116,17 @@ test('a damaged month is named, the rest opens, and merging an earlier backup fi
 	expect(disk.values.get(damagedKey)).toBe(before.get(damagedKey));
 });
 
+test('damage found in an old month waits until an open form is closed', async () => {
+	await launchAfter(() => cutOff(keyOf('journalEntries/2026-11')));
+	await press('Add a medicine');
+	await type('Name', 'Baclofen');
+	await type('Dose', '10 mg');
+	await act(storedRecords);
+	await press('Save');
+	expect(screen.getByRole('alert')).toHaveTextContent(/Journal entries, November 2026/);
+	expect((await act(storedRecords)).medicines).toMatchObject([{ name: 'Baclofen' }]);
+});
+
 test('an export imports even when what its records point at, or a record itself, is damaged', async () => {
 	await launchApp({ url: '/settings' });
 	await importText(JSON.stringify(minimalBackup()), 'Replace');
