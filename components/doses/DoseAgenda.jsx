@@ -18,14 +18,12 @@ import { Fold } from './Fold';
 import { LowSupply } from './LowSupply';
 import { TimeGroup } from './TimeGroup';
 
-const NONE_HELD = {};
-
 /** The phases that this visit's answered doses had. They are let go only while nobody is looking. */
 function useHeldPhases() {
-	const [held, setHeld] = useState(NONE_HELD);
+	const [held, setHeld] = useState(() => new Map());
 	useFocusEffect(
 		useCallback(() => {
-			const release = () => setHeld(NONE_HELD);
+			const release = () => setHeld((before) => (before.size ? new Map() : before));
 			const stopListening = onForeground(release);
 			return () => {
 				stopListening();
@@ -33,11 +31,8 @@ function useHeldPhases() {
 			};
 		}, []),
 	);
-	const hold = (entries) =>
-		setHeld((before) => ({
-			...before,
-			...Object.fromEntries(entries.map(({ dose, phase }) => [dose.id, phase])),
-		}));
+	// A held phase matters only once the answer is stored, which draws the rows again anyway.
+	const hold = (entries) => entries.forEach(({ dose, phase }) => held.set(dose.id, phase));
 	return [held, hold];
 }
 

@@ -58,7 +58,7 @@ export const countInLastDay = (taken, now) =>
  * `question`, `later` or `answered`, and `taken` is the medicine's `takenDoses`. `held` maps a dose
  * that was just answered to the phase that it had, so that its row stays where it is.
  */
-export function agendaOf(medicines, doses, now, held = {}) {
+export function agendaOf(medicines, doses, now, held = new Map()) {
 	const today = dayOf(now);
 	const byMedicine = groupInto(doses, (dose) => dose.medicineId);
 	const entries = sortedBy(medicines, ({ name }) => name.toLowerCase()).flatMap((medicine) => {
@@ -67,7 +67,8 @@ export function agendaOf(medicines, doses, now, held = {}) {
 		const scheduled = sortedBy(own.filter(isScheduled), (dose) => dose.scheduledAt);
 		return scheduled.flatMap((dose, index) => {
 			const around = [scheduled[index - 1], dose, scheduled[index + 1]];
-			const phase = (isAnswered(dose) && held[dose.id]) || phaseOf(medicine, around, now, today);
+			const phase =
+				(isAnswered(dose) && held.get(dose.id)) || phaseOf(medicine, around, now, today);
 			return phase ? [{ dose, medicine, phase, taken }] : [];
 		});
 	});
@@ -75,7 +76,7 @@ export function agendaOf(medicines, doses, now, held = {}) {
 }
 
 /** Entries as `{ id, day, slot, phase, entries }` groups, each of which one tap can answer. */
-export const groupByTime = (entries) =>
+const groupByTime = (entries) =>
 	[...groupInto(entries, ({ dose, phase }) => `${dose.day} ${slotOf(dose)} ${phase}`)].map(
 		([id, group]) => {
 			const [{ dose, phase }] = group;
