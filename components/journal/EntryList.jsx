@@ -67,7 +67,7 @@ export const EntryList = memo(function EntryList({
 			ref={list}
 			data={entries}
 			// Every keystroke of a search draws the mounted rows again, so few are kept.
-			initialNumToRender={3}
+			initialNumToRender={4}
 			windowSize={3}
 			renderItem={({ item, index }) => (
 				<EntryRow

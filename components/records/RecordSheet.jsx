@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/ui/form';

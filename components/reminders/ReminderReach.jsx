@@ -17,9 +17,8 @@ export function ReminderReach() {
 	if (problem && problem.name !== 'late') return <ProblemBanner problem={problem} />;
 	return (
 		<Text variant="small" tone="muted">
-			{capabilities.worksWhenClosed
-				? t('reminders.reach', { when: format.dayAndTime(reach) })
-				: t('reminders.tabOnly')}
+			{t('reminders.reach', { when: format.dayAndTime(reach) })}
+			{!capabilities.worksWhenClosed && ` ${t('reminders.tabOnly')}`}
 		</Text>
 	);
 }

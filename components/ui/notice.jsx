@@ -12,11 +12,7 @@ export function Notice({ title, text, icon = 'info', tone = 'tint', children, ..
 				<Icon name={icon} tone={tone} />
 				<View className="flex-1 gap-1">
 					{title && <Text variant="strong">{title}</Text>}
-					{text && (
-						<Text variant={title ? 'small' : 'body'} tone={title ? 'muted' : 'foreground'}>
-							{text}
-						</Text>
-					)}
+					{text && <Text>{text}</Text>}
 				</View>
 			</View>
 			{children && <View className="flex-row flex-wrap gap-2">{children}</View>}
