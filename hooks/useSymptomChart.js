@@ -6,18 +6,25 @@ import { overlayMarks } from '@/lib/symptoms/overlays';
 import { useNow } from './useClock';
 import { useRecords } from './useRecords';
 
+/** The records behind a chart of `range`, each null while it loads. */
+export function useChartRecords(range) {
+	const bothPeriods = { from: periodBefore(range).from, to: range.to };
+	return {
+		logs: useRecords('symptomLogs', bothPeriods),
+		clearDays: useRecords('clearDays', bothPeriods),
+		doses: useRecords('doseEvents', range),
+		medicines: useRecords('medicines'),
+		episodes: useRecords('episodes'),
+	};
+}
+
 /**
  * All that one symptom's chart shows: `{ range, logs, points, figures, before, marks }`. Null until
  * the records are loaded; while those of another range load, the last chart stays.
  */
 export function useSymptomChart(symptomTypeId, range) {
-	const bothPeriods = { from: periodBefore(range).from, to: range.to };
-	const logs = useRecords('symptomLogs', bothPeriods);
-	const clearDays = useRecords('clearDays', bothPeriods);
-	const doses = useRecords('doseEvents', range);
-	const medicines = useRecords('medicines');
+	const { logs, clearDays, doses, medicines, episodes } = useChartRecords(range);
 	const now = useNow();
-	const episodes = useRecords('episodes');
 
 	const chart = useMemo(() => {
 		if (!logs || !clearDays || !doses || !episodes) return null;

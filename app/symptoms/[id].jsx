@@ -1,3 +1,1 @@
-import { lazyComponent } from '@/components/ui/lazy';
-
-export default lazyComponent(() => import('@/components/symptoms/SymptomScreen'));
+export { LazySymptomScreen as default } from '@/components/symptoms/LazySymptomScreen';

@@ -10,7 +10,7 @@ import { Screen, ScreenList } from '@/components/ui/screen';
 import { useChartRange } from '@/hooks/useChartRange';
 import { useLogHistory } from '@/hooks/useLogHistory';
 import { useRecords } from '@/hooks/useRecords';
-import { useSymptomChart } from '@/hooks/useSymptomChart';
+import { useChartRecords, useSymptomChart } from '@/hooks/useSymptomChart';
 import { eachDay } from '@/lib/days';
 import { symptomName } from '@/lib/symptoms/names';
 import { ChartDayRow } from './ChartDayRow';
@@ -87,8 +87,18 @@ function Symptom({ type }) {
 	);
 }
 
-export default function SymptomScreen() {
+function ChartRecordsLoader() {
+	useChartRecords(useChartRange('symptom').range);
+	return null;
+}
+
+function RoutedSymptom() {
 	const { id } = useLocalSearchParams();
 	const type = useRecords('symptomTypes').find((one) => one.id === id);
 	return type ? <Symptom key={id} type={type} /> : <Redirect href="/symptoms" />;
+}
+
+/** With `onlyPrepares` it shows nothing, and loads what a chart needs so that one opens at once. */
+export default function SymptomScreen({ onlyPrepares }) {
+	return onlyPrepares ? <ChartRecordsLoader /> : <RoutedSymptom />;
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterPaint } from '@/components/ui/after-paint';
 import { AddButton, IconButton } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,6 +10,7 @@ import { Screen, ScreenList } from '@/components/ui/screen';
 import { useLogHistory } from '@/hooks/useLogHistory';
 import { useRecords } from '@/hooks/useRecords';
 import { LazyLogSheet } from './LazyLogSheet';
+import { LazySymptomScreen } from './LazySymptomScreen';
 import { LogRow } from './LogRow';
 import { TypeList } from './TypeList';
 
@@ -51,6 +53,9 @@ export default function SymptomsScreen() {
 				}
 			/>
 			<AddButton label={t('symptoms.form.new')} onPress={() => setSheet({})} />
+			<AfterPaint>
+				<LazySymptomScreen onlyPrepares />
+			</AfterPaint>
 			{sheet && <LazyLogSheet {...sheet} onClose={() => setSheet(null)} />}
 			{isEditingNames && <NamesSheet onClose={() => setEditingNames(false)} />}
 		</Screen>
