@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { COLLECTIONS } from '@/constants/collections';
 import { dayOf, shiftDay } from '@/lib/days';
+import { createQueue } from '@/lib/queue';
 import { becomeOnlyWriter } from '@/services/storage/keyValue';
 import { StorageError } from '@/services/storage/layout';
 import { RecordStore } from '@/services/storage/recordStore';
@@ -25,15 +26,9 @@ export const useData = create(closedState);
 
 let recordStore = null;
 let opening = null;
-let queue = Promise.resolve();
+const enqueue = createQueue();
 const commitListeners = new Set();
 const recordsOfPages = new WeakMap();
-
-function enqueue(task) {
-	const result = queue.then(task);
-	queue = result.catch(() => {});
-	return result;
-}
 
 function recordsOn(collection, shelf) {
 	const pages = recordStore.pages(collection, shelf);
@@ -162,4 +157,4 @@ export function onCommit(listener) {
 }
 
 /** Resolves when everything queued so far has finished. */
-export const whenSaved = () => queue;
+export const whenSaved = () => enqueue(() => {});

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 import { FAILURE_NOTICE_ID } from '@/constants/reminders';
 import { dayOf } from '@/lib/days';
+import { createQueue } from '@/lib/queue';
 import { planReminders } from '@/lib/reminders/plan';
 import { firstRemindedDay } from '@/lib/reminders/wanted';
 import { reminderLabels, wordReminder } from '@/lib/reminders/wording';
@@ -31,13 +32,7 @@ export const useReminders = create(() => ({
 // force stop, Android still lists reminders whose alarms are gone.
 const armedAs = new Map();
 let labelledIn = null;
-let queue = Promise.resolve();
-
-function inTurn(task) {
-	const result = queue.then(task);
-	queue = result.catch(() => {});
-	return result;
-}
+const inTurn = createQueue();
 
 async function readSources({ read, now }) {
 	const snoozes = getDevice().reminderSnoozes;
