@@ -5,14 +5,14 @@ const { expect, test } = require('@playwright/test');
 const { exampleBackup } = require('../scripts/exampleRecords');
 const fullBackup = require('../testing/fixtures/backup-v1-full.json');
 const { openApp } = require('./support/app');
+const { control } = require('./support/control');
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, level: 1 });
 
 async function exported(page, label = 'Export backup') {
 	const [download] = await Promise.all([
 		page.waitForEvent('download'),
-		button(page, label).click(),
+		control(page, label).click(),
 	]);
 	return readFile(await download.path());
 }
@@ -20,14 +20,14 @@ async function exported(page, label = 'Export backup') {
 async function pick(page, buffer) {
 	const [chooser] = await Promise.all([
 		page.waitForEvent('filechooser'),
-		button(page, 'Import backup').click(),
+		control(page, 'Import backup').click(),
 	]);
 	await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
 }
 
 async function importAs(page, buffer, choice) {
 	await pick(page, buffer);
-	await button(page, choice).click();
+	await control(page, choice).click();
 	await expect(page.getByText('Backup imported')).toBeVisible();
 }
 
@@ -52,10 +52,10 @@ test('acceptance check 10: export, Delete all and import bring back every field'
 	expect(JSON.parse(before).labTests).toEqual(fullBackup.labTests);
 	await expect(page.getByText('Last export: 10 Feb 2027')).toBeVisible();
 
-	await button(page, 'Delete all data').click();
+	await control(page, 'Delete all data').click();
 	await page.getByLabel('Type DELETE to confirm').fill('delete');
-	await button(page, 'Delete everything').click();
-	await button(page, 'Get started').click();
+	await control(page, 'Delete everything').click();
+	await control(page, 'Get started').click();
 	await expect(heading(page, 'Today')).toBeVisible();
 
 	await page.goto('/settings');

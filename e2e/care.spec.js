@@ -2,9 +2,8 @@ const { readFileSync } = require('node:fs');
 const { expect, test } = require('@playwright/test');
 
 const { openApp } = require('./support/app');
+const { control } = require('./support/control');
 
-const control = (page, name, role = 'button') =>
-	page.getByRole(role, { name, exact: typeof name === 'string' });
 const press = (page, name, role) => control(page, name, role).click();
 const fill = (page, name, text) => control(page, name, 'textbox').fill(text);
 

@@ -1,9 +1,7 @@
 const { expect, test } = require('@playwright/test');
 
 const { openApp } = require('./support/app');
-
-const control = (page, name, role = 'button') =>
-	page.getByRole(role, { name, exact: typeof name === 'string' });
+const { control } = require('./support/control');
 
 test('from a fresh install, a dose, a symptom and an entry are all there after a reload', async ({
 	page,

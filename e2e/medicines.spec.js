@@ -2,9 +2,7 @@ const { expect, test } = require('@playwright/test');
 
 const { exampleBackup } = require('../scripts/exampleRecords');
 const { openApp } = require('./support/app');
-
-const control = (page, name, role = 'button') =>
-	page.getByRole(role, { name, exact: typeof name === 'string' });
+const { control } = require('./support/control');
 
 test('a medicine is added, taken and edited, and its history survives a reload', async ({
 	page,

@@ -1,6 +1,7 @@
 const { expect, test } = require('@playwright/test');
 
 const { openApp } = require('./support/app');
+const { control } = require('./support/control');
 
 const BACLOFEN = {
 	id: 'baclofen',
@@ -40,7 +41,7 @@ test('a reminder comes at the dose’s time, leads to Today, and goes once the d
 	await playNotifications(page, 'default');
 	const medicines = [{ ...BACLOFEN, times: ['08:00', '09:00'] }];
 	await openApp(page, { now: '2027-02-10T07:30+01:00', records: { medicines } });
-	await page.getByRole('button', { name: 'Reminders are off: Turn on' }).click();
+	await control(page, 'Reminders are off: Turn on').click();
 	await page.getByRole('link', { name: 'Medicines', exact: true }).click();
 	await expect(page.getByText('reminders come only while this tab is open')).toBeVisible();
 	await page.clock.runFor(1000);
@@ -49,11 +50,11 @@ test('a reminder comes at the dose’s time, leads to Today, and goes once the d
 	await page.clock.fastForward('30:00');
 	await expect.poll(() => titlesOnShow(page)).toEqual(['Dose at 08:00']);
 	await page.evaluate(() => window.onShow[0].onclick());
-	await page.getByRole('button', { name: 'Taken: Baclofen 10 mg, 08:00' }).click();
+	await control(page, 'Taken: Baclofen 10 mg, 08:00').click();
 
 	await page.clock.fastForward('01:00:00');
 	await expect.poll(() => titlesOnShow(page)).toEqual(['Dose at 09:00']);
-	await page.getByRole('button', { name: 'Taken: Baclofen 10 mg, 09:00' }).click();
+	await control(page, 'Taken: Baclofen 10 mg, 09:00').click();
 	await expect.poll(() => titlesOnShow(page)).toEqual([]);
 });
 
@@ -78,7 +79,7 @@ test('when the browser blocks notifications Today says so, until that is hidden'
 	await openApp(page, { records: { medicines: [BACLOFEN] } });
 	const advice = page.getByText('Allow notifications in your browser’s settings.');
 	await expect(advice).toBeVisible();
-	await page.getByRole('button', { name: 'Hide for a month' }).click();
+	await control(page, 'Hide for a month').click();
 	await expect(advice).toBeHidden();
 
 	await page.reload();

@@ -2,10 +2,9 @@ const { expect, test } = require('@playwright/test');
 
 const { exampleBackup } = require('../scripts/exampleRecords');
 const { openApp } = require('./support/app');
+const { control } = require('./support/control');
 
 const records = exampleBackup({ days: 120, today: '2027-02-10', seed: 5 });
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 test('from Today, a usual symptom takes two taps and no keyboard', async ({ page }) => {
 	await openApp(page, { records });
@@ -17,8 +16,8 @@ test('from Today, a usual symptom takes two taps and no keyboard', async ({ page
 		});
 	});
 
-	await button(page, 'Log Pain').tap();
-	await radio(page, 'Severity 6').tap();
+	await control(page, 'Log Pain').tap();
+	await control(page, 'Severity 6', 'radio').tap();
 	await expect(page.getByText('Saved: Pain, severity 6.')).toBeVisible();
 	expect(await page.evaluate(() => window.effort)).toEqual({ taps: 2, textFields: 0 });
 
@@ -28,20 +27,20 @@ test('from Today, a usual symptom takes two taps and no keyboard', async ({ page
 
 test('double taps make one log, and it is charted after a reload', async ({ page }) => {
 	await openApp(page);
-	await button(page, 'Log Fatigue').dblclick();
-	await radio(page, 'Severity 4').dblclick();
+	await control(page, 'Log Fatigue').dblclick();
+	await control(page, 'Severity 4', 'radio').dblclick();
 	await page.getByRole('link', { name: 'Symptom charts and history' }).tap();
-	await expect(button(page, /^Fatigue, severity/)).toHaveCount(1);
+	await expect(control(page, /^Fatigue, severity/)).toHaveCount(1);
 
 	await page.getByRole('link', { name: /^Fatigue/ }).tap();
-	await radio(page, '7 days').tap();
+	await control(page, '7 days', 'radio').tap();
 	const chart = page.getByRole('img', { name: /^Fatigue: logged on 1 of 7 days, average 4.0/ });
 	await expect(chart).toBeVisible();
 
-	await button(page, 'Log Fatigue').tap();
-	await radio(page, 'Severity 8').tap();
-	await radio(page, 'Yesterday').tap();
-	await button(page, 'Save').tap();
+	await control(page, 'Log Fatigue').tap();
+	await control(page, 'Severity 8', 'radio').tap();
+	await control(page, 'Yesterday', 'radio').tap();
+	await control(page, 'Save').tap();
 	await expect(page.getByText('Saved: Fatigue, severity 8.')).toBeVisible();
 	await page.reload();
 	await expect(
@@ -51,14 +50,14 @@ test('double taps make one log, and it is charted after a reload', async ({ page
 
 test('a tap on the chart selects the day under the finger', async ({ page }) => {
 	await openApp(page, { url: `/symptoms/${records.symptomTypes[0].id}`, records });
-	await radio(page, '7 days').tap();
+	await control(page, '7 days', 'radio').tap();
 	await expect(page.getByRole('img', { name: /6 of 7 days/ })).toBeVisible();
 	const plot = page.getByTestId('plot');
 	const { width } = await plot.boundingBox();
 	await plot.tap({ position: { x: (width * 2.5) / 7, y: 60 } });
 	await expect(page.getByText('Saturday 6 February', { exact: true })).toBeVisible();
 
-	await button(page, 'Next day').tap();
+	await control(page, 'Next day').tap();
 	await page.getByRole('link', { name: 'Open this day in the Journal' }).tap();
 	await expect(page).toHaveURL('/day/2027-02-07');
 });

@@ -1,20 +1,15 @@
 // Serves the build from a loopback port of its own, with a model.json that names a tiny model there.
-const { once } = require('node:events');
-const { createServer } = require('node:http');
 const playwright = require('@playwright/test');
-const sirv = require('sirv');
 
+const { serve } = require('./server');
 const { tinyModel } = require('./tinyModel');
 
 async function startModelServer() {
 	const model = tinyModel();
-	const serveBuild = sirv('dist', { single: true, dev: true });
-	const server = createServer((request, response) => {
-		if (request.url === '/model.json') response.end(JSON.stringify(source));
-		else if (request.url === '/tiny.gguf') modelServer.answer(response);
-		else serveBuild(request, response);
+	const server = await serve(0, {
+		'/model.json': (response) => response.end(JSON.stringify(source)),
+		'/tiny.gguf': (response) => modelServer.answer(response),
 	});
-	await once(server.listen(0, '127.0.0.1'), 'listening');
 
 	const origin = `http://127.0.0.1:${server.address().port}`;
 	const source = {

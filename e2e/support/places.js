@@ -1,6 +1,7 @@
 const { LANGUAGES } = require('../../constants/profile');
 const { exampleBackup } = require('../../scripts/exampleRecords');
 const { entitlements, savedSummary } = require('../../testing/premiumRecords');
+const { control } = require('./control');
 const { patternOf } = require('./strings');
 
 const records = {
@@ -36,12 +37,11 @@ const STATES = {
 	'injection site': { records: injection },
 };
 
-const chooseLanguage = (page, language) =>
-	page.getByRole('radio', { name: LANGUAGES[language] }).click();
+const chooseLanguage = (page, language) => control(page, LANGUAGES[language], 'radio').click();
 
 async function pickBackup(page, language) {
 	const choosing = page.waitForEvent('filechooser');
-	await page.getByRole('button', { name: patternOf('backup.import', language) }).click();
+	await control(page, patternOf('backup.import', language)).click();
 	await (await choosing).setFiles('testing/fixtures/backup-v1-full.json');
 	await page.getByRole('dialog').waitFor();
 }
@@ -132,20 +132,18 @@ const settled = (page) =>
 			}),
 	);
 
-async function goTo(page, [url, ...controls], language) {
+async function goTo(page, [url, ...steps], language) {
 	await page.goto(url);
 	await page.getByRole('heading', { level: 1 }).waitFor();
-	for (const control of controls) {
-		if (typeof control === 'function') {
-			await control(page, language);
+	for (const step of steps) {
+		if (typeof step === 'function') {
+			await step(page, language);
 			continue;
 		}
-		const name = typeof control === 'string' ? patternOf(control, language) : control;
-		const [button, ...others] = ['button', 'radio', 'switch', 'link'].map((role) =>
-			page.getByRole(role, { name }),
-		);
-		await others
-			.reduce((any, other) => any.or(other), button)
+		const name = typeof step === 'string' ? patternOf(step, language) : step;
+		await ['button', 'radio', 'switch', 'link']
+			.map((role) => control(page, name, role))
+			.reduce((any, other) => any.or(other))
 			.first()
 			.click();
 	}
