@@ -87,7 +87,8 @@ test('a download that fails, is wrong, is cancelled or is killed leaves nothing'
 		[(response) => response.end(Buffer.alloc(model.length)), 'was not the model'],
 	]) {
 		modelServer.answer = badAnswer;
-		await control(page, /^(Download|Try again)/).click();
+		// Clicks this quick would count as one double tap.
+		await control(page, /^(Download|Try again)/).press('Enter');
 		await expect(page.getByRole('alert')).toContainText(message);
 		expect(await cachedModels(page)).toBe(0);
 	}

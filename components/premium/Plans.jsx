@@ -23,6 +23,7 @@ function Plan({ product: { id, price, currency } }) {
 			title={name}
 			details={[terms]}
 			aria-label={t('common.labelled', { label: name, value: terms })}
+			ignoresEcho
 			onPress={() => buyPlan(id)}
 		/>
 	);

@@ -50,7 +50,12 @@ export function GenerateCard({ writer }) {
 						onCancel={writer.reset}
 					/>
 				) : (
-					<Button large label={t('summary.generate')} onPress={() => writer.start(range)} />
+					<Button
+						large
+						ignoresEcho
+						label={t('summary.generate')}
+						onPress={() => writer.start(range)}
+					/>
 				)}
 				{writer.setback && (
 					<>

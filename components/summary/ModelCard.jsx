@@ -30,6 +30,7 @@ export function ModelCard() {
 			) : (
 				<Button
 					large
+					ignoresEcho
 					label={failure ? t('common.retry') : t('summary.model.download', sizes)}
 					onPress={() => void downloadModel()}
 				/>

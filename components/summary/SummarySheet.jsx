@@ -82,6 +82,7 @@ export function SummarySheet({ summary, onClose }) {
 						<Button
 							variant="danger"
 							icon="trash-2"
+							ignoresEcho
 							label={t('common.delete')}
 							onPress={() => deleteSummary(summary).then(onClose)}
 						/>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { File, Paths } from 'expo-file-system';
 
@@ -6,7 +6,7 @@ import { createLocalBilling } from '@/services/localBilling';
 import { openData, readRecords, useData } from '@/store/data';
 import { deleteAll } from '@/store/deleteAll';
 import { useModelDownload } from '@/store/modelDownload';
-import { killApp, launchApp, press, relaunchApp, returnAt, setAppState } from '@/testing/app';
+import { killApp, launchApp, press, relaunchApp, returnAt, setAppState, wait } from '@/testing/app';
 import { disk } from '@/testing/asyncStorage';
 import { appStore } from '@/testing/billing';
 import { files } from '@/testing/files';
@@ -32,6 +32,19 @@ const goOffline = () => {
 	}
 };
 
+let lastSpot = 0;
+
+/** A tremor's double tap, whose second half lands on what the first has put under the finger. */
+async function tapTwice(...names) {
+	// Each test sets the clock back, so the same spot would echo the test before it.
+	const nativeEvent = { pageX: 100, pageY: (lastSpot += 50) };
+	for (const name of names) {
+		fireEvent.press(await screen.findByRole('button', { name }), { nativeEvent });
+		await wait(100);
+	}
+	await wait(600);
+}
+
 describe('the paywall', () => {
 	test.each(['/patterns', '/summary'])('stands in for %s when a link opens it', async (url) => {
 		await launchApp({ url });
@@ -55,6 +68,22 @@ describe('the paywall', () => {
 		expect(isLocked()).toBe(true);
 		await press('Restore purchases');
 		expectText('Generate');
+	});
+
+	test('a double tap buys one plan', async () => {
+		await launchApp({ url: '/paywall' });
+		await tapTwice(/^Yearly/, /^Lifetime Access/);
+		expect(await readRecords('entitlements')).toMatchObject([{ productId: 'yearly' }]);
+	});
+
+	test.each([
+		[/^Download/, false],
+		[/^Generate/, true],
+	])('a double tap on a plan does not also press %s', async (name, isDownloaded) => {
+		model.isDownloaded = isDownloaded;
+		await launchApp({ url: '/summary' });
+		await tapTwice(/^Monthly/, name);
+		expect(model.signal).toBeNull();
 	});
 
 	test('a purchase survives Delete all and a restart', async () => {
@@ -209,6 +238,12 @@ describe('the Health Summary', () => {
 		model.isSlow = false;
 		await press(/^Download/);
 		expectText('Generate');
+	});
+
+	test('a double tap on a saved summary does not delete it', async () => {
+		await launchApp({ url: '/summary', records: { healthSummaries: [savedSummary] } });
+		await tapTwice(/1 Jan 2027 to 31 Jan 2027/, 'Delete');
+		expect(await readRecords('healthSummaries')).toHaveLength(1);
 	});
 
 	test('without Premium, a saved summary can be read, shared, deleted and brought back', async () => {
