@@ -133,6 +133,23 @@ describe('the paywall', () => {
 		expect(isLocked()).toBe(true);
 	});
 
+	test('a slow check that starts during a purchase does not undo it', async () => {
+		await launchApp({ url: '/paywall' });
+		await press(/^Monthly/);
+		const { purchase, currentEntitlements } = appStore.billing;
+		const after = (delay, answer) => new Promise((resolve) => setTimeout(resolve, delay, answer));
+		appStore.billing.purchase = (id) => after(2000, id).then(purchase);
+		appStore.billing.currentEntitlements = () => after(4000, currentEntitlements());
+
+		await press(/^Lifetime Access/);
+		await setAppState('inactive');
+		await setAppState('active');
+		await wait(10_000);
+		expect(await readRecords('entitlements')).toContainEqual(
+			expect.objectContaining({ productId: 'lifetime' }),
+		);
+	});
+
 	test('Settings restores too, and the store is not opened before that', async () => {
 		await launchApp({ url: '/settings' });
 		expect(appStore.billing).toBeNull();
