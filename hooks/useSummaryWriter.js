@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { onLeavingForeground } from '@/services/appState';
+import { onBackground } from '@/services/appState';
 import { showFailure } from '@/store/messages';
 import { checkModel } from '@/store/modelDownload';
 import { wasKilledWhileWriting, writeSummary } from '@/store/summaryWriting';
@@ -23,7 +23,7 @@ export function useSummaryWriter() {
 	useEffect(() => {
 		// A phone stops an app that computes in the background. A browser tab may carry on.
 		if (!isWriting || Platform.OS === 'web') return;
-		return onLeavingForeground(() => {
+		return onBackground(() => {
 			run.current.abort();
 			setState({ setback: 'interrupted' });
 		});

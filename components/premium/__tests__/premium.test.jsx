@@ -229,6 +229,9 @@ describe('the Health Summary', () => {
 		expect(screen.queryByText(/couldn’t be generated/)).toBeNull();
 
 		await press('Generate');
+		// As when Control Centre or a call's banner covers an iPhone's screen.
+		await setAppState('inactive');
+		expect(model.signal.aborted).toBe(false);
 		await setAppState('background');
 		expect(model.signal.aborted).toBe(true);
 		expectText(/the app left the screen/);
