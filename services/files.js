@@ -8,9 +8,12 @@ import { inSystemDialog } from './systemDialog';
 
 const OUTBOX = 'Outbox';
 const PICKED = 'DocumentPicker';
+// expo-print's own.
+const PRINTED = 'Print';
 
-// The others are where expo-print and the model's download leave their files.
-const CACHE_FOLDERS = [OUTBOX, PICKED, 'Print', 'Download'];
+export const DOWNLOADS = 'Download';
+
+let hasSwept = false;
 
 /** The share sheet does not say whether the file was saved or the sheet dismissed. */
 export const SHARING_CAN_BE_CANCELLED = true;
@@ -42,10 +45,14 @@ export async function pickFile() {
 	return { size: file.size, readText: () => file.text() };
 }
 
-/** Removes every export, PDF, picked copy and unfinished download. */
+/**
+ * Removes every export, PDF and picked copy. The first sweep of a process also removes the download
+ * that a kill cut short; by a later one, a download may be under way.
+ */
 export function sweepCachedFiles() {
-	for (const name of CACHE_FOLDERS) {
+	for (const name of [OUTBOX, PICKED, PRINTED, ...(hasSwept ? [] : [DOWNLOADS])]) {
 		const folder = new Directory(Paths.cache, name);
 		if (folder.exists) folder.delete();
 	}
+	hasSwept = true;
 }

@@ -1,7 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { checkBody, checkSpace, DownloadError, MAGIC_BYTES } from './download';
+import { DOWNLOADS } from '../files';
+import { checkBody, checkSpace, MAGIC_BYTES } from './download';
 
 // iOS copies Documents to iCloud, so there the model lives in the cache and may be purged.
 const folder = () => new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'model');
@@ -35,7 +36,7 @@ export async function fetchModel(source, onBytes, signal) {
 	checkSpace(source, Paths.availableDiskSpace);
 	folder().create({ idempotent: true });
 	// What a killed download leaves in this folder is swept at the next launch.
-	const part = new File(Paths.cache, 'Download', 'model.part');
+	const part = new File(Paths.cache, DOWNLOADS, 'model.part');
 	part.parentDirectory.create({ idempotent: true });
 	try {
 		await File.downloadFileAsync(source.url, part, {
@@ -47,8 +48,8 @@ export async function fetchModel(source, onBytes, signal) {
 		await part.move(new File(folder(), nameOf(source)), { overwrite: true });
 	} catch (error) {
 		if (part.exists) part.delete();
-		throw /ENOSPC|no space|enough space/i.test(error.message)
-			? new DownloadError('noSpace')
-			: error;
+		// Only the space tells whether the disk filled up: iOS words its errors in the user's language.
+		checkSpace(source, Paths.availableDiskSpace);
+		throw error;
 	}
 }

@@ -27,6 +27,14 @@ const serve = (body, ending = () => {}) =>
 const download = (onProgress = () => {}, { signal } = new AbortController()) =>
 	summarizer.downloadModel(onProgress, signal);
 
+/** The sweep of a new process, on the same disk. */
+function sweepAtLaunch() {
+	jest.isolateModules(() => {
+		jest.doMock('expo-file-system', () => ({ Directory, Paths }));
+		require('@/services/files').sweepCachedFiles();
+	});
+}
+
 beforeEach(() => {
 	storedFiles().forEach((file) => file.delete());
 	readModelSource.mockResolvedValue(SOURCE);
@@ -38,16 +46,19 @@ describe('the download', () => {
 		expect(await summarizer.isModelReady()).toBe(false);
 		const onProgress = jest.fn();
 		await download(onProgress);
-		sweepCachedFiles();
+		sweepAtLaunch();
 		expect(onProgress).toHaveBeenLastCalledWith(1);
 		expect(await summarizer.isModelReady()).toBe(true);
 		expect(storedFiles().map(({ name }) => name)).toEqual(['tiny.gguf']);
 	});
 
-	const failWith = (message) => () => Promise.reject(new Error(message));
+	function fillDisk() {
+		jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(0);
+		throw new Error('L’espace disque est insuffisant');
+	}
 	test.each([
-		['a lost connection', 'GGUF an', failWith('Connection reset'), undefined],
-		['a full disk', 'GGUF an', failWith('write failed: ENOSPC'), 'noSpace'],
+		['a lost connection', 'GGUF an', () => Promise.reject(new Error('Reset')), undefined],
+		['a full disk', 'GGUF an', fillDisk, 'noSpace'],
 		['a short body', 'GGUF an', undefined, 'wrongFile'],
 		['a sign-in page of the right size', '<html>'.padEnd(MODEL.length), undefined, 'wrongFile'],
 	])('%s leaves no file, and a retry works', async (_, body, ending, reason) => {
@@ -79,8 +90,15 @@ describe('the download', () => {
 		await new Promise((onProgress) => download(onProgress));
 		expect(storedFiles()).toHaveLength(1);
 		expect(await summarizer.isModelReady()).toBe(false);
-		sweepCachedFiles();
+		sweepAtLaunch();
 		expect(storedFiles()).toEqual([]);
+	});
+
+	test('it outlives the sweep that Delete all makes meanwhile', async () => {
+		sweepCachedFiles();
+		serve(MODEL, sweepCachedFiles);
+		await download();
+		expect(await summarizer.isModelReady()).toBe(true);
 	});
 
 	test('a model that the app no longer uses is removed', async () => {
