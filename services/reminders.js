@@ -13,6 +13,7 @@ import { Linking, Platform } from 'react-native';
 
 import { PALETTES } from '@/constants/palette';
 import { BUTTON_SETS } from '@/constants/reminders';
+import { inSystemDialog } from './systemDialog';
 
 const IS_ANDROID = Platform.OS === 'android';
 const FIRST_ANDROID_THAT_ASKS = 33;
@@ -47,7 +48,8 @@ export async function permission() {
 
 /** Shows the system's question. Resolves with `granted` or `denied`. */
 export async function requestPermission() {
-	return isAllowed(await notifee.requestPermission({ badge: false })) ? 'granted' : 'denied';
+	const settings = await inSystemDialog(() => notifee.requestPermission({ badge: false }));
+	return isAllowed(settings) ? 'granted' : 'denied';
 }
 
 export const openSettings = () =>

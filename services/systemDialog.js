@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 let openCount = 0;
 
 /**
- * Android leaves the app to show a share sheet, a picker or the passcode screen, which the app lock
+ * Android leaves the app for a share sheet, a picker, a permission or the passcode, which the app lock
  * needs to tell from the user leaving. iOS shows them inside the app, so there it is always the user.
  */
 export const isAwayForDialog = () => Platform.OS === 'android' && openCount > 0;

@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
 import { phone } from '@/testing/notifeeNative';
+import { isAwayForDialog } from '../systemDialog';
 
 // notifee looks for its native module as it loads, so both come after the double.
 const { AlarmType, EventType } = require('@notifee/react-native');
@@ -52,6 +53,13 @@ test('a user’s text is shown as it was typed', async () => {
 	const text = '<b>Iron</b> &amp; C <5 mg\nwith food';
 	await reminders.schedule('a', AT, text, text);
 	expect(shownWhenDue()).toMatchObject([{ title: text, body: text }]);
+});
+
+test('Android’s question about notifications is not taken for the user leaving', async () => {
+	const asking = reminders.requestPermission();
+	expect(isAwayForDialog()).toBe(IS_ANDROID);
+	await asking;
+	expect(isAwayForDialog()).toBe(false);
 });
 
 test('a time that has passed is declined, where notifee would throw', async () => {
