@@ -2,8 +2,8 @@
 
 const NOTE_LIMIT = 400;
 
-/** A user's text on one line, so that it cannot pass for a heading or another fact. */
-export const oneLine = (text) => text.replace(/[\s\u0000-\u001f\u0085]+/g, ' ').trim();
+/** Text on one line, so that it cannot pass for a heading or another fact. No-break spaces stay. */
+export const oneLine = (text) => text.replace(/[\u0000-\u0020\u0085\u2028\u2029]+/g, ' ').trim();
 
 /** At most `limit` characters and an ellipsis. It never ends on half an emoji. */
 export const clipped = (text, limit = NOTE_LIMIT) =>

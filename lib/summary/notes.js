@@ -39,6 +39,8 @@ export function withNotes(sections, reply, { schema, language }) {
 	return sections.map((section) => {
 		if (!schema.required.includes(section.key)) return section;
 		const facts = (section.key === 'overview' ? sections : [section]).flatMap(({ lines }) => lines);
-		return { ...section, note: trusted(notes[section.key], facts, language) };
+		const note = trusted(notes[section.key], facts, language);
+		// With no facts at all, whatever the model wrote is made up.
+		return facts.length ? { ...section, note } : section;
 	});
 }

@@ -38,6 +38,12 @@ test('the overview may use any section’s numbers, and labs get no note', () =>
 	expect([overview.note, labs.note]).toEqual(['Vitamin D was 31.5.', undefined]);
 });
 
+test('a period with no records gets no note', () => {
+	const empty = [{ key: 'overview', lines: [] }];
+	const options = { schema: { required: ['overview'] }, language: 'en' };
+	expect(withNotes(empty, '{"overview": "You slept well."}', options)).toEqual(empty);
+});
+
 test.each([
 	'',
 	'Sorry',

@@ -62,6 +62,11 @@ describe('the facts', () => {
 		]);
 	});
 
+	test('French keeps the no-break spaces that hold a figure to its sign', async () => {
+		await applyLanguage('fr');
+		expect(linesOf('adherence', tenDoses)[0]).toMatch(/mg[\u00a0\u202f]: 60[\u00a0\u202f]%/);
+	});
+
 	test('a logged day without the symptom counts as 0 in its average', () => {
 		const clearDays = [{ day: daysAgo(9), triggerIds: [] }];
 		expect(linesOf('symptoms', { ...fatigueDays([[7, true], [2]]), clearDays })).toEqual([
