@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '@/constants/collections';
 import { summaryFacts } from '@/lib/summary/facts';
 import { withNotes } from '@/lib/summary/notes';
 import { buildPrompt, NOTE_CHARACTERS } from '@/lib/summary/prompt';
@@ -8,25 +9,9 @@ import { transact } from './data';
 import { getWording, useLanguage } from './language';
 import { getDevice, getProfile, updateDevice } from './profile';
 
-const SOURCES = [
-	'journalEntries',
-	'symptomTypes',
-	'triggers',
-	'symptomLogs',
-	'clearDays',
-	'medicines',
-	'doseEvents',
-	'doctors',
-	'appointments',
-	'questions',
-	'labTests',
-	'habits',
-	'habitLogs',
-	'episodeTypes',
-	'episodes',
-	'hospitalStays',
-	'steadinessSessions',
-];
+const SOURCES = Object.keys(COLLECTIONS).filter(
+	(name) => !COLLECTIONS[name].deviceOnly && !['profile', 'healthSummaries'].includes(name),
+);
 
 const readSources = (range) =>
 	transact(async ({ read, now }) => {

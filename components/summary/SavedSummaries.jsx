@@ -6,9 +6,8 @@ import { Row } from '@/components/ui/row';
 import { ScreenList } from '@/components/ui/screen';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
-import { dayOf } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
-import { periodText } from '@/lib/summary/text';
+import { madeOnText, periodText } from '@/lib/summary/text';
 import { SummarySheet } from './SummarySheet';
 
 /**
@@ -36,7 +35,7 @@ export function SavedSummaries({ header, draft, onDraftClosed }) {
 					<Row
 						icon="file-text"
 						title={periodText(item, { t, format })}
-						details={[t('summary.madeOn', { day: format.day(dayOf(item.createdAt)) })]}
+						details={[madeOnText(item, { t, format })]}
 						onPress={() => setOpened(item)}
 					/>
 				)}

@@ -3,9 +3,10 @@ import { labFlag, newestFirst, rangeText, resultText } from '@/lib/labs';
 import { sortedBy } from '@/lib/lists';
 import { joined } from '@/lib/records';
 import { adherenceFacts } from './adherenceFacts';
+import { episodeFacts } from './episodeFacts';
 import { clipped, oneLine } from './lines';
 import { overviewFacts } from './overviewFacts';
-import { episodeFacts, symptomFacts } from './symptomFacts';
+import { symptomFacts } from './symptomFacts';
 
 /** Flagged results come first, so that a list that has to be shortened keeps them. */
 function labFacts({ labTests, range }, wording) {

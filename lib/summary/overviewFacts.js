@@ -1,4 +1,5 @@
 import { meanOf } from '@/lib/charts/periods';
+import { amountText, totalOf } from '@/lib/habits';
 import { dailyLevels, trendPoints } from '@/lib/journal/trends';
 import { groupInto, indexById, sortedBy } from '@/lib/lists';
 import { joined } from '@/lib/records';
@@ -23,12 +24,12 @@ function habitFacts({ habits, habitLogs, profile }, { t, format }) {
 		.map(({ id, name, unit, isHydration }) => {
 			const logs = logsOf.get(id);
 			const count = new Set(logs.map(({ date }) => date)).size;
-			const mean = logs.reduce((sum, { amount }) => sum + amount, 0) / count;
+			const mean = totalOf(logs) / count;
 			return t('summary.facts.habit', {
 				name: isHydration ? t('summary.facts.hydration') : name,
 				amount: isHydration
 					? volumeText(mean, profile.unitVolume, format)
-					: `${format.number(Math.round(10 * mean) / 10)} ${unit}`.trim(),
+					: amountText(Math.round(10 * mean) / 10, { unit }, format),
 				count,
 			});
 		});

@@ -1,6 +1,5 @@
 import { PALETTES } from '@/constants/palette';
-import { dayOf } from '@/lib/days';
-import { periodText, summaryBlocks } from './text';
+import { madeOnText, periodText, summaryBlocks } from './text';
 
 const { foreground, muted, separator } = PALETTES.light;
 
@@ -28,7 +27,6 @@ const blockHtml = ({ heading, lines }) =>
 export function summaryPage(summary, wording) {
 	const { t, format } = wording;
 	const title = escaped(t('common.places.summary'));
-	const made = t('summary.madeOn', { day: format.day(dayOf(summary.createdAt)) });
 	return `<!doctype html>
 <html lang="${escaped(format.locale)}">
 <head>
@@ -41,7 +39,7 @@ export function summaryPage(summary, wording) {
 <header>
 <h1>${title}</h1>
 <p>${escaped(periodText(summary, wording))}</p>
-<p class="aside">${escaped(made)} · ${escaped(summary.modelVersion)}</p>
+<p class="aside">${escaped(madeOnText(summary, wording))} · ${escaped(summary.modelVersion)}</p>
 </header>
 ${summaryBlocks(summary, t).map(blockHtml).join('\n')}
 </body>

@@ -1,11 +1,8 @@
 import { meanOf } from '@/lib/charts/periods';
 import { daysBetween } from '@/lib/days';
-import { indexById, sortedBy } from '@/lib/lists';
-import { joined } from '@/lib/records';
-import { spansInRange, spanText } from '@/lib/spans';
+import { sortedBy } from '@/lib/lists';
 import { HIGH_SEVERITY, loggedDays, severityPoints } from '@/lib/symptoms/days';
 import { symptomName, triggerName } from '@/lib/symptoms/names';
-import { clipped } from './lines';
 
 const mostDaysFirst = (items) =>
 	sortedBy(
@@ -42,36 +39,4 @@ export function symptomFacts(records, { t, format }) {
 		...mostDaysFirst(symptoms).map((figures) => t('summary.facts.symptom', figures)),
 		...mostDaysFirst(triggerCounts).map((figures) => t('summary.facts.trigger', figures)),
 	];
-}
-
-/** Episodes and hospital stays that overlap the range, latest first. */
-export function episodeFacts(records, wording) {
-	const { t } = wording;
-	const kinds = indexById(records.episodeTypes);
-	const heading = (label, span) => t('common.labelled', { label, value: spanText(span, wording) });
-
-	const episodes = spansInRange(records.episodes, records.range).map((episode) => ({
-		day: episode.day,
-		line: joined(
-			heading(kinds.get(episode.episodeTypeId)?.name ?? t('summary.facts.episode'), episode),
-			t('summary.facts.severity', { severity: episode.severity }),
-			records.symptomTypes
-				.filter(({ id }) => episode.symptomTypeIds.includes(id))
-				.map((type) => symptomName(type, t))
-				.join(', '),
-			clipped(episode.treatmentNote),
-		),
-	}));
-	const stays = spansInRange(records.hospitalStays, records.range).map((stay) => ({
-		day: stay.day,
-		line: joined(
-			heading(t('summary.facts.stay'), stay),
-			stay.facility,
-			clipped(stay.reason),
-			clipped(stay.note),
-		),
-	}));
-	return sortedBy([...episodes, ...stays], ({ day }) => day, { descending: true }).map(
-		({ line }) => line,
-	);
 }

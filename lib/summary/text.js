@@ -1,4 +1,5 @@
 // A summary is stored as plain text: blocks between blank lines, and a heading over each list.
+import { dayOf } from '@/lib/days';
 import { spanText } from '@/lib/spans';
 import { linesWithin } from './lines';
 
@@ -9,6 +10,9 @@ const SECTION_CHARACTERS = 45_000;
 
 export const periodText = ({ rangeStart, rangeEnd }, wording) =>
 	spanText({ day: rangeStart, lastDay: rangeEnd }, wording);
+
+export const madeOnText = ({ createdAt }, { t, format }) =>
+	t('summary.madeOn', { day: format.day(dayOf(createdAt)) });
 
 function sectionText({ key, heading, lines, note }, t) {
 	const kept = linesWithin(lines, SECTION_CHARACTERS, (line) => line.length + BULLET.length + 1);

@@ -1,10 +1,11 @@
+import { createQueue } from '@/lib/queue';
 import { loadEngine } from './engine';
 import { fetchModel, findModel, removeLeftovers } from './modelFile';
 import { readModelSource } from './modelSource';
 
 let generation = null;
 // A cancelled engine takes a moment to free its memory, and two would not fit.
-let engineFreed = Promise.resolve();
+const inTurn = createQueue();
 
 async function runModel(prompt, signal, onText) {
 	const model = await findModel(await readModelSource());
@@ -40,9 +41,7 @@ export const summarizer = {
 		const controller = (generation = new AbortController());
 		if (signal.aborted) controller.abort();
 		signal.addEventListener('abort', () => controller.abort());
-		const reply = engineFreed.then(() => runModel(prompt, controller.signal, onText));
-		engineFreed = reply.catch(() => {});
-		return reply;
+		return inTurn(() => runModel(prompt, controller.signal, onText));
 	},
 
 	cancel: () => generation?.abort(),
