@@ -5,7 +5,6 @@ export {
 	enum,
 	int,
 	maximum,
-	maxLength,
 	minimum,
 	minLength,
 	nullish,

@@ -5,15 +5,9 @@ const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 /** A browser downloads the file without a question. */
 export const SHARING_CAN_BE_CANCELLED = false;
 
-function download(url, name) {
-	Object.assign(document.createElement('a'), { href: url, download: name }).click();
-}
-
-export const shareFile = async (uri) => download(uri, '');
-
 export async function shareTextFile({ name, text, mimeType }) {
 	const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
-	download(url, name);
+	Object.assign(document.createElement('a'), { href: url, download: name }).click();
 	setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_STARTS_WITHIN_MS);
 }
 

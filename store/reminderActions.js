@@ -1,7 +1,7 @@
 // What happens when a reminder is delivered, tapped or answered. There may be no screen.
 import { t } from 'i18next';
 
-import { FAILURE_NOTICE_ID, REMINDER_ROUTES, SNOOZE_MINUTES } from '@/constants/reminders';
+import { FAILURE_NOTICE_ID, SNOOZE_MINUTES } from '@/constants/reminders';
 import { MINUTE_MS } from '@/lib/days';
 import { subjectDays, subjectDoses } from '@/lib/reminders/subject';
 import { currentSnoozes } from '@/lib/reminders/wanted';
@@ -11,7 +11,8 @@ import { openData, readRecords, transact, useData } from './data';
 import { answerDoses, refreshDoses } from './doses';
 import { applyLanguage, useLanguage } from './language';
 import { getDevice, getProfile, patchSingle } from './profile';
-import { armReminders, labelReminders, useReminders } from './reminders';
+import { armReminders, labelReminders } from './reminders';
+import { openReminder } from './reminderTaps';
 
 const NOTICE_AFTER_MS = 2000;
 
@@ -56,7 +57,7 @@ async function extendReminders() {
 
 /** Resolves once everything is saved and armed, after which the system may stop the app. */
 export async function followReminder({ action, kind, subject }) {
-	if (action === 'open') return useReminders.setState({ destination: REMINDER_ROUTES[kind] });
+	if (action === 'open') return openReminder(kind);
 	await wake();
 	if (action === 'delivered') {
 		// Records that could not be read would lose their reminders, with nobody there to see it.

@@ -1,5 +1,4 @@
 // Makes the device's reminders match the records. No feature has to ask for it.
-import { router } from 'expo-router';
 import { create } from 'zustand';
 
 import { FAILURE_NOTICE_ID } from '@/constants/reminders';
@@ -12,9 +11,9 @@ import { onForeground, onLeavingForeground } from '@/services/appState';
 import * as reminders from '@/services/reminders';
 import { onCommit, transact, useData } from './data';
 import { getWording, useLanguage } from './language';
-import { useOverlays } from './overlays';
 import { getDevice, getProfile } from './profile';
 import { followPermission, readPermission, usePermission } from './reminderPermission';
+import { followTappedReminders } from './reminderTaps';
 
 // Long enough for a tap to paint first, and for a burst of changes to be armed once.
 const ARM_AFTER_MS = 250;
@@ -24,8 +23,6 @@ export const useReminders = create(() => ({
 	/** The time up to which every dose has its reminder. */
 	reach: null,
 	hasFailed: false,
-	/** The route that a tapped reminder asks for, until it is shown. */
-	destination: null,
 }));
 
 // id → what it was armed with. It starts empty, so a launch arms everything again: after a
@@ -89,13 +86,6 @@ export const armReminders = () =>
 
 export const cancelAllReminders = () => inTurn(() => reminders.cancelAll());
 
-function showDestination({ destination }) {
-	if (!destination) return;
-	useReminders.setState({ destination: null });
-	// A form that is being filled in comes first.
-	if (!useOverlays.getState().openSheets) router.navigate(destination);
-}
-
 /** Keeps reminders current, and follows tapped ones. Returns the function that stops it. */
 export function keepRemindersArmed() {
 	let timer = null;
@@ -111,7 +101,6 @@ export function keepRemindersArmed() {
 	armedAs.clear();
 	labelledIn = null;
 	armSoon();
-	showDestination(useReminders.getState());
 	const stops = [
 		onCommit((changed) => changed.some((name) => SOURCES.includes(name)) && armSoon()),
 		useLanguage.subscribe(armSoon),
@@ -119,7 +108,7 @@ export function keepRemindersArmed() {
 		followPermission(),
 		onForeground(armSoon),
 		onLeavingForeground(armIfWaiting),
-		useReminders.subscribe(showDestination),
+		followTappedReminders(),
 	];
 	return () => {
 		clearTimeout(timer);

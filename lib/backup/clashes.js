@@ -4,7 +4,7 @@ import { groupInto, indexById } from '../lists';
 import { stoppedMedicine } from '../medicines/revisePlan';
 import { isInUse } from '../medicines/steps';
 import { nameKey } from '../text';
-import { mergeById } from './unite';
+import { mergeById } from './copies';
 
 export const SIDES = ['device', 'backup'];
 

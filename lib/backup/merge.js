@@ -1,8 +1,9 @@
 import { mergeMedicines } from './clashes';
+import { mergeById } from './copies';
 import { byCollection } from './format';
 import { mergeDoses } from './mergeDoses';
 import { withStandIns } from './standIns';
-import { mergeById, unite, UNITED } from './unite';
+import { unite, UNITED } from './unite';
 
 /** The device's records and a file's as one set. Merging the same file again changes nothing. */
 export function mergeRecords(stored, imported, { choices, now, t }) {

@@ -1,6 +1,6 @@
 import { indexById } from '../lists';
 import { isAnswered, isScheduled, placeOf } from '../medicines/doseStatus';
-import { laterCopy, mergeById } from './unite';
+import { laterCopy, mergeById } from './copies';
 
 const WEIGHTS = { pending: 0, missed: 1, taken: 2, skipped: 2 };
 

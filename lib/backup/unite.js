@@ -1,22 +1,7 @@
 // Making one record of two that stand for the same thing.
-import { indexById } from '../lists';
 import { nameIn } from '../symptoms/names';
 import { nameKey } from '../text';
 import { repointed } from './references';
-
-/** The copy with the later `updatedAt`. On a tie, or when `theirs` has none, `ours` stays. */
-export const laterCopy = (ours, theirs) =>
-	(theirs.updatedAt ?? '') > (ours.updatedAt ?? '') ? theirs : ours;
-
-/** Both lists as one, with `choose(ours, theirs)` settling each id that is in both. */
-export function mergeById(ours, theirs, choose = laterCopy) {
-	const merged = indexById(ours);
-	for (const record of theirs) {
-		const held = merged.get(record.id);
-		merged.set(record.id, held ? choose(held, record) : record);
-	}
-	return [...merged.values()];
-}
 
 // A starter is stored under the name that it had when it was added, and shown in today's language.
 const namesOf = (collection) => (record, t) =>

@@ -1,7 +1,7 @@
 import { checkEachRecord } from './check';
+import { laterCopy } from './copies';
 import { byCollection, countRecords, LISTS, SCHEMA_VERSION, UNDECODED } from './format';
 import { withStandIns } from './standIns';
-import { laterCopy } from './unite';
 
 /** One record a line, so that a person can read the file and a cut-off one shows where it ends. */
 const listText = (name, items) =>
