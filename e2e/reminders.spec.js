@@ -1,20 +1,10 @@
 const { expect, test } = require('@playwright/test');
 
+const { dailyMedicine } = require('../testing/dailyMedicine');
 const { openApp } = require('./support/app');
 const { control } = require('./support/control');
 
-const BACLOFEN = {
-	id: 'baclofen',
-	name: 'Baclofen',
-	dose: '10 mg',
-	form: 'tablet',
-	scheduleType: 'daily',
-	times: ['08:00'],
-	weekdays: [],
-	startDate: '2027-02-10',
-	remindersOn: true,
-	active: true,
-};
+const BACLOFEN = dailyMedicine('Baclofen', { startDate: '2027-02-10' });
 
 /** Headless Chromium has no notification centre and no permission prompt, so this plays both. */
 function playNotifications(page, permission) {

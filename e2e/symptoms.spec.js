@@ -3,23 +3,18 @@ const { expect, test } = require('@playwright/test');
 const { exampleBackup } = require('../scripts/exampleRecords');
 const { openApp } = require('./support/app');
 const { control } = require('./support/control');
+const { countEffort } = require('./support/effort');
 
 const records = exampleBackup({ days: 120, today: '2027-02-10', seed: 5 });
 
 test('from Today, a usual symptom takes two taps and no keyboard', async ({ page }) => {
+	const effort = await countEffort(page);
 	await openApp(page, { records });
-	await page.evaluate(() => {
-		window.effort = { taps: 0, textFields: 0 };
-		addEventListener('touchend', () => window.effort.taps++, true);
-		addEventListener('focusin', ({ target }) => {
-			if (target.matches('input, textarea')) window.effort.textFields++;
-		});
-	});
 
 	await control(page, 'Log Pain').tap();
 	await control(page, 'Severity 6', 'radio').tap();
 	await expect(page.getByText('Saved: Pain, severity 6.')).toBeVisible();
-	expect(await page.evaluate(() => window.effort)).toEqual({ taps: 2, textFields: 0 });
+	expect(effort).toEqual({ taps: 2, textFields: 0 });
 
 	await page.reload();
 	await expect(page.getByText(/Logged today: Pain\s6/)).toBeVisible();

@@ -23,17 +23,3 @@ export const comparable = (records) =>
 	);
 
 export const storedRecords = async () => comparable(await readEverything());
-
-export const dailyMedicine = (id, fields) => ({
-	id,
-	name: id,
-	dose: '10 mg',
-	form: 'tablet',
-	scheduleType: 'daily',
-	times: ['08:00'],
-	weekdays: [],
-	startDate: '2027-02-01',
-	remindersOn: true,
-	active: true,
-	...fields,
-});

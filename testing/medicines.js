@@ -3,6 +3,7 @@ import { sortedBy } from '@/lib/lists';
 import { readRecords } from '@/store/data';
 import { answerDoses, refreshDoses } from '@/store/doses';
 import { addMedicine } from '@/store/medicines';
+import { dailyMedicine } from './dailyMedicine';
 import { seedRecords } from './records';
 
 /** A step of a plan: 10 mg daily at 08:00 from 1 February 2027, unless `fields` say otherwise. */
@@ -22,16 +23,13 @@ export const everyMonths = (intervalMonths, fields) =>
 	step({ scheduleType: 'intervalDays', intervalMonths, ...fields });
 
 /** A stored medicine with only the plain fields and a tracking start. */
-export const medicineRecord = (fields) => ({
-	id: 'baclofen',
-	name: 'Baclofen',
-	form: 'tablet',
-	remindersOn: false,
-	active: true,
-	trackedFrom: '2027-02-09T23:00:00.000Z',
-	...step(),
-	...fields,
-});
+export const medicineRecord = (fields) =>
+	dailyMedicine('baclofen', {
+		name: 'Baclofen',
+		remindersOn: false,
+		trackedFrom: '2027-02-09T23:00:00.000Z',
+		...fields,
+	});
 
 /** Opens an empty store at a local time, such as '2027-02-10T09:00'. */
 export function startAt(now, records) {

@@ -1,5 +1,6 @@
 // Records for Premium's tests, in Jest and in the browser. Their "today" is 10 February 2027.
 const { shiftDay } = require('../lib/days');
+const { dailyMedicine } = require('./dailyMedicine');
 
 const daysAgo = (count) => shiftDay('2027-02-10', -count);
 
@@ -33,19 +34,12 @@ const times = (count, item) => Array(count).fill(item);
 /** A finished ten-day plan with 6 taken, 2 skipped and 2 missed. */
 const tenDoses = {
 	medicines: [
-		{
-			id: 'baclofen',
+		dailyMedicine('baclofen', {
 			name: 'Baclofen',
-			dose: '10 mg',
-			form: 'tablet',
-			scheduleType: 'daily',
-			times: ['08:00'],
-			weekdays: [],
 			startDate: daysAgo(11),
 			endDate: daysAgo(2),
 			remindersOn: false,
-			active: true,
-		},
+		}),
 	],
 	doseEvents: [...times(6, 'taken'), ...times(2, 'skipped'), ...times(2, 'missed')].map(
 		(status, index) => ({

@@ -6,13 +6,8 @@ import { readRecords, saveRecord } from '@/store/data';
 import { getProfile } from '@/store/profile';
 import { launchApp, press, relaunchApp, returnAt, type } from '@/testing/app';
 import { disk } from '@/testing/asyncStorage';
-import {
-	comparable,
-	dailyMedicine,
-	fixtureText,
-	minimalBackup,
-	storedRecords,
-} from '@/testing/backups';
+import { comparable, fixtureText, minimalBackup, storedRecords } from '@/testing/backups';
+import { dailyMedicine } from '@/testing/dailyMedicine';
 import { files } from '@/testing/files';
 import { notifications } from '@/testing/reminders';
 

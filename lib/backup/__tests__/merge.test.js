@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { instantAt } from '@/lib/days';
 import { applyLanguage } from '@/store/language';
-import { dailyMedicine } from '@/testing/backups';
+import { dailyMedicine } from '@/testing/dailyMedicine';
 import { medicineClashes } from '../clashes';
 import { byCollection } from '../format';
 import { countLostByReplacing } from '../losses';

@@ -1,7 +1,8 @@
 import { t } from 'i18next';
 
 import { applyLanguage } from '@/store/language';
-import { dailyMedicine, minimalBackup } from '@/testing/backups';
+import { minimalBackup } from '@/testing/backups';
+import { dailyMedicine } from '@/testing/dailyMedicine';
 import { exampleBackup } from '@/scripts/exampleRecords';
 import { adoptRecords } from '../adopt';
 import { readBackup } from '../read';
