@@ -1,20 +1,39 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useWording } from '@/hooks/useDoses';
 import { updateDevice } from '@/store/profile';
+import { doseName } from './AnswerRow';
 import { answerAndReport } from './answers';
 
-export function CatchUpCard({ entries, isWholeDayMissed, onReview }) {
-	const { t, format, today } = useWording();
-	const doses = entries.map(({ dose }) => dose);
+const distinct = (texts) => [...new Set(texts)];
+
+/** What an answer covers: a single dose by name, or the days and the medicines. */
+function scopeText(entries, wording) {
+	if (entries.length === 1) return doseName(entries[0], wording);
+	const days = distinct([entries[0].dose.day, entries.at(-1).dose.day]);
+	const names = distinct(entries.map(({ medicine }) => medicine.name));
+	return `${days.map(wording.format.shortDay).join(' – ')} · ${names.join(', ')}`;
+}
+
+export function CatchUpCard({ gap, onReview }) {
+	const wording = useWording();
+	const { t, today } = wording;
+	const doses = gap.entries.map(({ dose }) => dose);
 	const count = doses.length;
-	const days = [...new Set([doses[0].day, doses[count - 1].day])].map(format.shortDay).join(' – ');
-	const advice = isWholeDayMissed ? t('doses.catchUp.advice') : '';
+	// Kept as first shown, so that answering one of these below does not move its row.
+	const [leftOut] = useState(gap.leftOut);
+	const leftOutNames = leftOut.map((entry) => doseName(entry, wording)).join('; ');
+	const exception = leftOutNames && t('doses.catchUp.leftOut', { doses: leftOutNames });
+	const advice = gap.isWholeDayMissed && t('doses.catchUp.advice');
 
 	function answerAll(status) {
-		const result = t(`doses.catchUp.${status}`, { count });
-		const text = status === 'missed' ? `${result} ${advice}`.trim() : result;
-		return answerAndReport(doses, status, text, { onTime: true });
+		const result = [
+			t(`doses.catchUp.${status}`, { count }),
+			status === 'taken' ? exception : advice,
+		];
+		return answerAndReport(doses, status, result.filter(Boolean).join(' '), { onTime: true });
 	}
 
 	const choices = [
@@ -27,7 +46,7 @@ export function CatchUpCard({ entries, isWholeDayMissed, onReview }) {
 		<Notice
 			icon="help-circle"
 			title={t('doses.catchUp.title', { count })}
-			text={`${days}\n${advice}`.trim()}
+			text={[scopeText(gap.entries, wording), exception, advice].filter(Boolean).join('\n')}
 		>
 			{choices.map(([label, onPress]) => (
 				<Button

@@ -6,7 +6,7 @@ import { useLingering } from '@/hooks/useLingering';
 import { useDeviceValue } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
 import { DAY_MS } from '@/lib/days';
-import { catchUpStart, hasWholeMissedDay, unrecordedEntries } from '@/lib/medicines/catchUp';
+import { catchUpStart, gapOf } from '@/lib/medicines/catchUp';
 import { hasDosesAhead } from '@/lib/medicines/steps';
 import { CatchUpCard } from './CatchUpCard';
 import { ZoneNotice } from './ZoneNotice';
@@ -15,19 +15,17 @@ const CatchUpSheet = lazyComponent(() => import('./CatchUpSheet'));
 
 const ZONE_NOTICE_MS = 2 * DAY_MS;
 
-/** `{ entries, isWholeDayMissed }` for the doses that went unrecorded, or null if none is asked about. */
+/** The `gapOf` the doses that went unrecorded, or null if none is asked about. */
 function useGap(medicines) {
 	const now = useNow();
 	const today = useToday();
 	const start = catchUpStart(useDeviceValue('doseGaps'), today);
 	const from = useDeviceValue('catchUpPutOffOn') === today ? undefined : start;
 	const doses = useRecords('doseEvents', { from: from ?? today });
-	return useMemo(() => {
-		const entries = from && doses ? unrecordedEntries(medicines, doses, now) : [];
-		if (!entries.length) return null;
-		const earlier = doses.filter((dose) => dose.day < today);
-		return { entries, isWholeDayMissed: hasWholeMissedDay(earlier, now) };
-	}, [medicines, doses, from, today, now]);
+	return useMemo(
+		() => (from && doses ? gapOf(medicines, doses, now) : null),
+		[medicines, doses, from, now],
+	);
 }
 
 /** One notice about doses, or its children when there is nothing to say. */
@@ -43,10 +41,18 @@ export function DosePrompts({ children }) {
 	const gap = useLingering(useGap(medicines));
 	const [reviewed, setReviewed] = useState(null);
 
-	const catchUp = gap && <CatchUpCard {...gap} onReview={() => setReviewed(gap.entries)} />;
+	// The zone notice counts hours from the last dose recorded, so an open yesterday is asked first.
+	const showsZone = hasTravelled && !gap?.reachesYesterday;
+	const catchUp = gap && (
+		<CatchUpCard
+			key={`${today} ${gap.entries.length}`}
+			gap={gap}
+			onReview={() => setReviewed(gap.entries)}
+		/>
+	);
 	return (
 		<>
-			{hasTravelled ? <ZoneNotice medicines={planned} /> : (catchUp ?? children)}
+			{showsZone ? <ZoneNotice medicines={planned} /> : (catchUp ?? children)}
 			{reviewed && <CatchUpSheet entries={reviewed} onClose={() => setReviewed(null)} />}
 		</>
 	);

@@ -3,6 +3,7 @@ import { Notice } from '@/components/ui/notice';
 import { useLatestDoses, useWording } from '@/hooks/useDoses';
 import { gapToNextDose } from '@/lib/medicines/upcoming';
 import { dueText } from '@/lib/medicines/wording';
+import { byName } from '@/lib/records';
 import { updateDevice } from '@/store/profile';
 
 // A few hours more or less mean little to doses that are further apart.
@@ -12,7 +13,7 @@ export function ZoneNotice({ medicines }) {
 	const wording = useWording();
 	const { t } = wording;
 	const doses = useLatestDoses(medicines) ?? [];
-	const gaps = medicines.flatMap(({ id, name }) => {
+	const gaps = byName(medicines).flatMap(({ id, name }) => {
 		const gap = gapToNextDose(doses.filter((dose) => dose.medicineId === id));
 		if (!gap || gap.hours > LONGEST_GAP_HOURS) return [];
 		return t('doses.zone.gap', { name, when: dueText(gap.next, wording), count: gap.hours });

@@ -1,7 +1,7 @@
 import { dayOf, shiftDay } from '@/lib/days';
 import { groupInto, indexById, sortedBy } from '@/lib/lists';
 import { agendaOf } from './agenda';
-import { isMissed, isNotRecorded, isScheduled } from './doseStatus';
+import { isMissed, isNotRecorded, isScheduled, slotOf } from './doseStatus';
 
 // A gap that nobody can fill in should not be asked about for ever.
 const ASKED_FOR_DAYS = 7;
@@ -22,20 +22,35 @@ export const catchUpStart = (gaps, today) =>
 		.sort()[0];
 
 /** Whether some medicine has a day on which every one of its doses was missed. */
-export function hasWholeMissedDay(doses, now) {
+function hasWholeMissedDay(doses, now) {
 	const days = groupInto(doses.filter(isScheduled), (dose) => dose.medicineId + dose.day);
 	return [...days.values()].some((ofDay) => ofDay.every((dose) => isMissed(dose, now)));
 }
 
-/** The `{ dose, medicine }` of earlier days that nobody answered and that Today does not show. */
-export function unrecordedEntries(medicines, doses, now) {
-	const shown = new Set(agendaOf(medicines, doses, now).map(({ dose }) => dose));
-	const byId = indexById(medicines);
+/**
+ * The doses of earlier days that nobody answered, as `{ dose, medicine }`, or null without any.
+ * `leftOut` are those from the same days on that Today asks about one by one, such as an overdue
+ * injection: it may still be taken, so no answer for the whole gap can cover it.
+ */
+export function gapOf(medicines, doses, now) {
 	const today = dayOf(now);
-	return sortedBy(
-		doses.filter((dose) => dose.day < today && isNotRecorded(dose, now) && !shown.has(dose)),
-		(dose) => dose.scheduledAt,
-	)
+	const earlier = doses.filter((dose) => dose.day < today);
+	const shown = agendaOf(medicines, doses, now).filter(({ dose }) => dose.day < today);
+	const byId = indexById(medicines);
+	const unrecorded = earlier
+		.filter((dose) => isNotRecorded(dose, now) && !shown.some((entry) => entry.dose === dose))
 		.map((dose) => ({ dose, medicine: byId.get(dose.medicineId) }))
 		.filter(({ medicine }) => medicine);
+	if (!unrecorded.length) return null;
+
+	const entries = sortedBy(
+		unrecorded,
+		({ dose, medicine }) => dose.day + slotOf(dose) + medicine.name.toLowerCase(),
+	);
+	return {
+		entries,
+		leftOut: shown.filter(({ dose }) => dose.day >= entries[0].dose.day),
+		isWholeDayMissed: hasWholeMissedDay(earlier, now),
+		reachesYesterday: entries.at(-1).dose.day === shiftDay(today, -1),
+	};
 }
