@@ -41,18 +41,28 @@ function AppointmentFields({ record, questions }) {
 	const [day, time, status] = useWatch({ name: ['day', 'time', 'status'] });
 	const isPast = Boolean(day) && localDate(day, time).getTime() < now;
 	const isAwaited = status === 'upcoming' && !isPast;
-	// After a visit, its outcome is what the sheet is opened for.
-	const [leadsWithOutcome] = useState(Boolean(record) && hasPassed(record, now));
+	// During and after a visit, its questions and outcome are what the sheet is opened for.
+	const [hasBegun] = useState(Boolean(record) && hasPassed(record, now));
 	const coming = comingAppointments(useRecords('appointments'), now);
 	const linkable = linkableQuestions(questions, record, coming);
 
+	const questionList = linkable.length > 0 && (
+		<Bound
+			name="questionIds"
+			input={QuestionsField}
+			label={t('care.appointment.questions')}
+			hint={t('care.appointment.questionsHint')}
+			questions={linkable}
+		/>
+	);
 	const outcome = (
 		<Bound name="outcomeNote" input={TextField} multiline label={t('care.appointment.outcome')} />
 	);
 	const hasOutcome = isPast || status === 'done' || Boolean(record?.outcomeNote);
 	return (
 		<>
-			{leadsWithOutcome && outcome}
+			{hasBegun && questionList}
+			{hasBegun && outcome}
 			<Bound name="day" input={DateField} label={t('common.date')} />
 			<Bound name="time" input={TimeField} label={t('common.time')} />
 			<LinkField
@@ -62,14 +72,7 @@ function AppointmentFields({ record, questions }) {
 				label={t('care.appointment.doctor')}
 			/>
 			<Bound name="place" input={TextField} label={t('care.appointment.place')} />
-			{linkable.length > 0 && (
-				<Bound
-					name="questionIds"
-					input={QuestionsField}
-					label={t('care.appointment.questions')}
-					questions={linkable}
-				/>
-			)}
+			{!hasBegun && questionList}
 			{record && (
 				<Bound
 					name="status"
@@ -83,7 +86,7 @@ function AppointmentFields({ record, questions }) {
 					}))}
 				/>
 			)}
-			{!leadsWithOutcome && hasOutcome && outcome}
+			{!hasBegun && hasOutcome && outcome}
 			{isAwaited && (
 				<>
 					<Bound

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
 import { lazyComponent } from '@/components/ui/lazy';
-import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useNow, useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
-import { useLinked } from '@/hooks/useLinked';
 import { useRecords } from '@/hooks/useRecords';
-import { comingAppointments, nearWhenText } from '@/lib/care/appointments';
-import { joined } from '@/lib/records';
+import { currentAppointment, nearWhenText } from '@/lib/care/appointments';
+import { AppointmentRow } from './AppointmentRow';
 
 const AppointmentSheet = lazyComponent(() => import('./AppointmentSheet'));
 
@@ -19,18 +17,17 @@ export function NextAppointmentCard() {
 	const { t } = useTranslation();
 	const format = useFormat();
 	const today = useToday();
-	const [next] = comingAppointments(useRecords('appointments'), useNow());
-	const doctor = useLinked('doctors', next?.doctorId);
+	const next = currentAppointment(useRecords('appointments'), useNow());
 	const [opened, setOpened] = useState(null);
 
 	return (
 		<>
 			<TitledCard title={t('care.next.title')} icon="calendar">
 				{next ? (
-					<Row
+					<AppointmentRow
+						record={next}
 						className="p-0"
 						title={nearWhenText(next, today, { t, format })}
-						details={[joined(doctor?.name, next.place)]}
 						onPress={() => setOpened({ record: next })}
 					/>
 				) : (

@@ -17,6 +17,15 @@ export const comingAppointments = (appointments, now) =>
 		({ at }) => at,
 	);
 
+/** The one that Today shows. It stays for the rest of its day, unless another is to come that day. */
+export function currentAppointment(appointments, now) {
+	const isToday = ({ at }) => dayOf(at) === dayOf(now);
+	const [next] = comingAppointments(appointments, now);
+	if (next && isToday(next)) return next;
+	const begun = appointments.filter((one) => needsOutcome(one, now) && isToday(one));
+	return sortedBy(begun, ({ at }) => at).at(-1) ?? next;
+}
+
 export function appointmentSections(appointments, now) {
 	const others = appointments.filter((appointment) => !isAhead(appointment, now));
 	return [
@@ -50,7 +59,7 @@ export function whenText(appointment, format) {
 const NEAR_DAYS = ['common.today', 'common.tomorrow'];
 const DAYS_WITHOUT_YEAR = 180;
 
-/** When a coming one is, the way that a person would say it. */
+/** When one is, from today on, the way that a person would say it. */
 export function nearWhenText(appointment, today, { t, format }) {
 	const { day, time } = dayAndTimeOf(appointment);
 	const daysAway = daysBetween(today, day);

@@ -3,7 +3,7 @@ import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 
 import { appointmentSchema } from '@/schemas/careTeam';
 import { readRecords } from '@/store/data';
-import { launchApp, press, relaunchApp, type } from '@/testing/app';
+import { launchApp, press, relaunchApp, returnAt, type } from '@/testing/app';
 import { notifications } from '@/testing/reminders';
 
 jest.mock('expo-calendar/legacy', () => ({
@@ -93,6 +93,21 @@ test('a past appointment asks for its outcome, and noting it abroad moves nothin
 	expect(await readRecords('appointments')).toMatchObject([
 		{ ...visit, status: 'done', outcomeNote: 'Stable' },
 	]);
+});
+
+test('a visit stays on Today through its day, behind any other still to come that day', async () => {
+	const later = { ...visit, id: 'later', at: '2027-02-15T14:00:00.000Z' };
+	const tomorrow = { ...visit, id: 'tomorrow', at: '2027-02-16T09:30:00.000Z', day: '2027-02-16' };
+	const shownVisit = () => screen.getByRole('button', { name: /Dr Rossi/ });
+	await launchApp({
+		now: '2027-02-15T10:45',
+		records: { ...records, appointments: [visit, later, tomorrow] },
+	});
+	expect(shownVisit()).toHaveTextContent(/Today, 15:00/);
+	await returnAt('2027-02-15T15:10');
+	expect(shownVisit()).toHaveTextContent(/Today, 15:00.*How did it go/);
+	await returnAt('2027-02-16T07:00');
+	expect(shownVisit()).toHaveTextContent(/Today, 10:30/);
 });
 
 test('a question takes its answer and can leave its appointment', async () => {
