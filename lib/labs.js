@@ -51,11 +51,13 @@ export function labChart(results) {
 	const points = numeric.map(({ date, value }) => ({ day: date, value })).reverse();
 	const [first, last] = [points[0].day, points.at(-1).day];
 	const length = daysBetween(first, last);
-	const margin = Math.ceil(Math.max(length / 25, (SHORTEST_CHART_DAYS - length) / 2));
+	const margin = Math.ceil(Math.max(length, SHORTEST_CHART_DAYS) / 25);
+	// A short series is padded with earlier days, since later ones may be still to come.
+	const padding = Math.max(0, SHORTEST_CHART_DAYS - length);
 	const ranged = numeric.find(({ refLow, refHigh }) => refLow != null || refHigh != null);
 	return {
 		points,
-		range: { from: shiftDay(first, -margin), to: shiftDay(last, margin) },
+		range: { from: shiftDay(first, -margin - padding), to: shiftDay(last, margin) },
 		band: ranged && { low: ranged.refLow, high: ranged.refHigh },
 		latest: numeric[0],
 	};

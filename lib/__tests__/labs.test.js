@@ -39,3 +39,8 @@ test('the chart plots only numbers, over the newest range on record', () => {
 	expect(chart.band).toEqual({ high: 5 });
 	expect(labChart([written])).toBeNull();
 });
+
+test('a first result is charted at the end of a month, not before two weeks to come', () => {
+	const { range } = labChart([{ date: '2027-03-08', value: 1 }]);
+	expect(range).toEqual({ from: '2027-02-04', to: '2027-03-10' });
+});
