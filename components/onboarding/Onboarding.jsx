@@ -50,6 +50,9 @@ export default function Onboarding() {
 				onChange={setTypedName}
 				error={name.error && t(...readProblem(name.error.issues[0].message))}
 			/>
+			<Text variant="small" tone="muted">
+				{t('onboarding.newPhone')}
+			</Text>
 		</PlainPage>
 	);
 }
