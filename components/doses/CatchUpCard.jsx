@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/useDoses';
 import { updateDevice } from '@/store/profile';
 import { doseName } from './AnswerRow';
@@ -25,7 +26,8 @@ export function CatchUpCard({ gap, onReview }) {
 	// Kept as first shown, so that answering one of these below does not move its row.
 	const [leftOut] = useState(gap.leftOut);
 	const leftOutNames = leftOut.map((entry) => doseName(entry, wording)).join('; ');
-	const exception = leftOutNames && t('doses.catchUp.leftOut', { doses: leftOutNames });
+	const exception =
+		count > 1 && leftOut.length > 0 && t('doses.catchUp.leftOut', { doses: leftOutNames });
 	const advice = gap.isWholeDayMissed && t('doses.catchUp.advice');
 
 	function answerAll(status) {
@@ -46,8 +48,18 @@ export function CatchUpCard({ gap, onReview }) {
 		<Notice
 			icon="help-circle"
 			title={t('doses.catchUp.title', { count })}
-			text={[scopeText(gap.entries, wording), exception, advice].filter(Boolean).join('\n')}
+			text={
+				<>
+					{scopeText(gap.entries, wording)}
+					{exception && <Text variant="strong">{`\n${exception}`}</Text>}
+				</>
+			}
 		>
+			{advice && (
+				<Text variant="small" className="w-full pb-1">
+					{advice}
+				</Text>
+			)}
 			{choices.map(([label, onPress]) => (
 				<Button
 					key={label}
