@@ -1,21 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { dayOf, shiftDay } from '@/lib/days';
 import { lookBackFrom, RECENT_DAYS } from '@/lib/medicines/agenda';
 import { isAhead } from '@/lib/medicines/doseStatus';
 import { isCountCurrent, supplyOf } from '@/lib/medicines/supply';
 import { useNow, useToday } from './useClock';
-import { useFormat } from './useFormat';
 import { useHistory, useRecords } from './useRecords';
-
-/** What the functions of lib/medicines/wording.js take. */
-export function useWording() {
-	const { t } = useTranslation();
-	const format = useFormat();
-	const today = useToday();
-	return useMemo(() => ({ t, format, today }), [t, format, today]);
-}
 
 /** The recent and coming doses. A spaced-out plan's older months join them once they have loaded. */
 export function useLatestDoses(medicines) {

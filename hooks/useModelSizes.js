@@ -1,17 +1,15 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readModelSource } from '@/services/summarizer/modelSource';
 import { showFailure } from '@/store/messages';
-import { useFormat } from './useFormat';
+import { useWording } from './useWording';
 
 const GIGABYTE = 1e9;
 const MEGABYTE = 1e6;
 
 /** The model's download `size` and its `memory` need, in words; null until the setting is read. */
 export function useModelSizes() {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const [source, setSource] = useState(null);
 	useEffect(() => {
 		readModelSource().then(setSource, showFailure);

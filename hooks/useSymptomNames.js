@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { lastDays } from '@/lib/days';
 import { byUse, countUses, nameIn, unusedStarters } from '@/lib/symptoms/names';
 import { useToday } from './useClock';
 import { useRecords } from './useRecords';
+import { useWording } from './useWording';
 
 /** The logs of the last 30 days, which are in memory from launch. Null while they load. */
 export const useRecentLogs = () => useRecords('symptomLogs', lastDays(30, useToday()));
 
 /** id → shown name, for `symptomTypes` or `triggers`. */
 export function useNames(collection) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return new Map(
 		useRecords(collection).map((record) => [record.id, nameIn(collection, record, t)]),
 	);
@@ -23,7 +23,7 @@ export function useNames(collection) {
  * nothing moves under the finger; meanwhile what is added goes last.
  */
 export function useNameChoices(collection, { keptIds = [], orderKey }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const records = useRecords(collection);
 	const uses = countUses(useRecentLogs() ?? []);
 	const choices = [

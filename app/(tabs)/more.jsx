@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
+import { useWording } from '@/hooks/useWording';
 
 const GROUPS = [
 	{
@@ -17,7 +16,7 @@ const GROUPS = [
 ];
 
 export default function MoreScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<Screen isTab title={t('common.tabs.more')}>
 			<ScreenScroll>

@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TitledCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { countRecords, LISTS } from '@/lib/backup/format';
 import { dayOf } from '@/lib/days';
 
 export function BackupContents({ exportedAt, records }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const count = countRecords(records);
 	const title = exportedAt
 		? t('backup.contentsOn', { count, date: format.day(dayOf(exportedAt)) })

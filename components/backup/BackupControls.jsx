@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';
 import { useProgress } from '@/hooks/useProgress';
+import { useWording } from '@/hooks/useWording';
 import { BackupError } from '@/lib/backup/format';
 import { refusalText } from '@/lib/backup/refusal';
 import { pickFile } from '@/services/files';
@@ -15,7 +15,7 @@ import { Progress } from './Progress';
 
 /** The export and import buttons, and all that follows from them. */
 export default function BackupControls({ exportLabel, exportVariant = 'primary' }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { progress, track } = useProgress();
 	const [{ preview, refusal }, setPicked] = useState({});
 

@@ -1,15 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { useToday } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
 import { isBackupDue } from '@/lib/backup/due';
 import { useData } from '@/store/data';
 import { selectDevice, updateDevice } from '@/store/profile';
 
 export function BackupPrompt() {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	const isDue = useData((state) => isBackupDue(state.shelves, selectDevice(state), today));
 	if (!isDue) return null;
 	return (

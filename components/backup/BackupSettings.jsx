@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
 import { useDeviceValue } from '@/hooks/useProfile';
+import { useWording } from '@/hooks/useWording';
 import { LazyBackupControls } from './LazyBackupControls';
 
 export function BackupSettings() {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const lastExportDay = useDeviceValue('lastExportDay');
 	return (
 		<Card>

@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField } from '@/components/ui/choice';
-import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { SIDES } from '@/lib/backup/clashes';
 import { nearestStep } from '@/lib/medicines/steps';
 import { scheduleText } from '@/lib/medicines/wording';
@@ -10,9 +7,7 @@ import { joined } from '@/lib/records';
 
 /** Asks which side's medicine stays active, showing each one's plan. */
 export function ClashField({ clash, value, onChange, showsError }) {
-	const { t } = useTranslation();
-	const format = useFormat();
-	const today = useToday();
+	const { t, format, today } = useWording();
 	function planText(medicine) {
 		const step = nearestStep(medicine, today);
 		return joined(step.dose, scheduleText(step, { t, format }));

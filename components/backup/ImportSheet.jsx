@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -7,6 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { DOUBLE_TAP_MS } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useProgress } from '@/hooks/useProgress';
+import { useWording } from '@/hooks/useWording';
 import { exportBackup } from '@/store/backupExport';
 import { mergeBackup, replaceWithBackup } from '@/store/backupImport';
 import { BackupContents } from './BackupContents';
@@ -21,7 +21,7 @@ async function exportThenPause(onProgress) {
 
 /** What a checked backup holds, and the choice between merging it and replacing with it. */
 export function ImportSheet({ preview, onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { progress, track } = useProgress();
 	const [choices, setChoices] = useState(new Map());
 	const [showsErrors, showErrors] = useState(false);

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { PlainPage } from '@/components/shell/PlainPage';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { damageText } from '@/lib/backup/damage';
 import { reopenData, useData } from '@/store/data';
 import { dismissMessage, showMessage } from '@/store/messages';
@@ -13,8 +11,7 @@ import { LazyBackupControls } from './LazyBackupControls';
 
 /** Stands in for the app when its records could not be opened, or some of them are damaged. */
 export default function StorageProblem({ onContinue }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const failure = useData((state) => state.failure);
 	const damage = useData((state) => state.damage);
 

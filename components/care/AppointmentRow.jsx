@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Note } from '@/components/records/Note';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/row';
 import { useNow } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
 import { useLinked } from '@/hooks/useLinked';
+import { useWording } from '@/hooks/useWording';
 import { needsOutcome, whenText } from '@/lib/care/appointments';
 import { joined } from '@/lib/records';
 
@@ -15,8 +13,7 @@ const BADGES = {
 };
 
 export function AppointmentRow({ record, ...row }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const now = useNow();
 	const doctor = useLinked('doctors', record.doctorId);
 	const { status, place, outcomeNote } = record;

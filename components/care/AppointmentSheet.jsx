@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { LinkField } from '@/components/records/LinkField';
 import { RecordSheet } from '@/components/records/RecordSheet';
@@ -11,6 +10,7 @@ import { TextField } from '@/components/ui/text-field';
 import { TimeField } from '@/components/ui/time-field';
 import { useNow } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import {
 	comingAppointments,
 	dayAndTimeOf,
@@ -36,7 +36,7 @@ const BLANK = {
 };
 
 function AppointmentFields({ record, questions }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const now = useNow();
 	const [day, time, status] = useWatch({ name: ['day', 'time', 'status'] });
 	const isPast = Boolean(day) && localDate(day, time).getTime() < now;

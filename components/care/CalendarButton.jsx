@@ -1,9 +1,9 @@
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { HOUR_MS, localDate } from '@/lib/days';
 import { NEW_LINK } from '@/lib/records';
 import { offerToCalendar } from '@/services/calendar';
@@ -11,7 +11,7 @@ import { showMessage } from '@/store/messages';
 
 /** Hands the appointment, as the form has it now, to the device's calendar. */
 export function CalendarButton() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { getValues, trigger } = useFormContext();
 	const doctors = useRecords('doctors');
 

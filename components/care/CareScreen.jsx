@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { RecordTabs } from '@/components/records/RecordTabs';
 import { lazyComponent } from '@/components/ui/lazy';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { useWording } from '@/hooks/useWording';
 import { appointmentSections } from '@/lib/care/appointments';
 import { questionSections } from '@/lib/care/questions';
 import { byName } from '@/lib/records';
@@ -39,7 +38,7 @@ const KINDS = [
 ];
 
 export default function CareScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const title = t('common.tabs.care');
 	return (
 		<Screen isTab title={title}>

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EpisodeRow } from '@/components/episodes/EpisodeRow';
 import { StayRow } from '@/components/episodes/StayRow';
 import { TitledCard } from '@/components/ui/card';
 import { lazyComponent } from '@/components/ui/lazy';
-import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { dayAndTimeOf } from '@/lib/care/appointments';
 import { sortedBy } from '@/lib/lists';
 import { spansInRange } from '@/lib/spans';
@@ -18,8 +17,7 @@ const AppointmentSheet = lazyComponent(() => import('./AppointmentSheet'));
 
 /** The episodes, hospital stays and visits of one day. */
 export function DayCare({ day }) {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	const episodes = useRecords('episodes');
 	const stays = useRecords('hospitalStays');
 	const visits = useRecords('appointments').filter(

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { RecordSheet } from '@/components/records/RecordSheet';
 import { Bound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
+import { useWording } from '@/hooks/useWording';
 import { doctorForm } from '@/schemas/careTeam';
 
 export default function DoctorSheet({ record, onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<RecordSheet
 			collection="doctors"

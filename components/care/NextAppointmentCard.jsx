@@ -1,22 +1,19 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
 import { lazyComponent } from '@/components/ui/lazy';
 import { Text } from '@/components/ui/text';
-import { useNow, useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { currentAppointment, nearWhenText } from '@/lib/care/appointments';
 import { AppointmentRow } from './AppointmentRow';
 
 const AppointmentSheet = lazyComponent(() => import('./AppointmentSheet'));
 
 export function NextAppointmentCard() {
-	const { t } = useTranslation();
-	const format = useFormat();
-	const today = useToday();
+	const { t, format, today } = useWording();
 	const next = currentAppointment(useRecords('appointments'), useNow());
 	const [opened, setOpened] = useState(null);
 

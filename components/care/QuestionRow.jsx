@@ -1,14 +1,14 @@
 import { Note } from '@/components/records/Note';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/row';
-import { useFormat } from '@/hooks/useFormat';
 import { useLinked } from '@/hooks/useLinked';
+import { useWording } from '@/hooks/useWording';
 import { whenText } from '@/lib/care/appointments';
 import { excerpt } from '@/lib/journal/excerpt';
 import { joined } from '@/lib/records';
 
 export function QuestionRow({ record, onPress }) {
-	const format = useFormat();
+	const { format } = useWording();
 	const appointment = useLinked('appointments', record.appointmentId);
 	const doctor = useLinked('doctors', appointment?.doctorId);
 	return (

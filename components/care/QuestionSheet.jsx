@@ -1,13 +1,12 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { RecordSheet } from '@/components/records/RecordSheet';
 import { ChoiceField } from '@/components/ui/choice';
 import { Bound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
 import { useNow } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { isAhead, whenText } from '@/lib/care/appointments';
 import { indexById, sortedBy } from '@/lib/lists';
 import { joined } from '@/lib/records';
@@ -15,8 +14,7 @@ import { QUESTION_STATUSES, questionForm } from '@/schemas/careTeam';
 
 /** The coming appointments, and the one that the question already has. */
 function AppointmentChoice({ linkedId }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const now = useNow();
 	const doctors = indexById(useRecords('doctors'));
 	const offered = useRecords('appointments').filter(
@@ -39,14 +37,14 @@ function AppointmentChoice({ linkedId }) {
 }
 
 function Answer({ hadAnswer }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const isAnswered = useWatch({ name: 'status' }) === 'answered';
 	if (!isAnswered && !hadAnswer) return null;
 	return <Bound name="answer" input={TextField} multiline label={t('care.question.answer')} />;
 }
 
 export default function QuestionSheet({ record, initialText = '', onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const appointmentId = record?.appointmentId ?? null;
 	return (
 		<RecordSheet

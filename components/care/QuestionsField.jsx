@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { CheckRow } from '@/components/records/CheckRow';
 import { RowGroup } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
+import { useWording } from '@/hooks/useWording';
 import { toggled } from '@/lib/lists';
 import { excerpt } from '@/lib/journal/excerpt';
 
 /** Which of `questions` go with an appointment, as a list of ids. */
 export function QuestionsField({ questions, value, onChange, ...field }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<Field {...field}>
 			<RowGroup>

@@ -2,14 +2,14 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 
 /** A label's height at the usual text size. */
 export const LINE_HEIGHT = 18;
 
 /** The scale's numbers beside the plot. `onLineHeight` reports how tall they turned out. */
 export function ValueLabels({ scale, y, lineHeight, onLineHeight }) {
-	const format = useFormat();
+	const { format } = useWording();
 	const labels = scale.map((tick) => format.number(tick));
 	const longest = labels.reduce((best, label) => (label.length > best.length ? label : best));
 	return (

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField } from '@/components/ui/choice';
+import { useWording } from '@/hooks/useWording';
 import { CHART_RANGES } from '@/lib/charts/periods';
 
 /** "7 days" to "12 months". Give it `days` and `chooseDays` from useChartRange. */
 export function RangeControl({ value, onChange }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<ChoiceField
 			fills

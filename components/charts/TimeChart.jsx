@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { timeAxis, valueAxis } from '@/lib/charts/geometry';
 import { plotPaths, styledSeries } from '@/lib/charts/plot';
 import { scaleAround } from '@/lib/charts/scales';
@@ -45,7 +45,7 @@ export function TimeChart({
 	onSelectDay,
 	height: usualHeight = 170,
 }) {
-	const format = useFormat();
+	const { format } = useWording();
 	const window = useWindowDimensions();
 	const [measuredWidth, setWidth] = useState(0);
 	const [measuredLineHeight, setLineHeight] = useState(0);

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Tap } from '@/components/ui/tap';
-import { useWording } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
 import { doseTitle, dueText } from '@/lib/medicines/wording';
 import { DoseLabel } from './DoseLabel';

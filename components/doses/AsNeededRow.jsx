@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/useClock';
-import { useWording } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 import { countInLastDay, lastSites, takenDoses } from '@/lib/medicines/agenda';
 import { nearestStep } from '@/lib/medicines/steps';
 import { doseTitle, lastSitesText, lastTakenText } from '@/lib/medicines/wording';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useWording } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 import { updateDevice } from '@/store/profile';
 import { doseName } from './AnswerRow';
 import { answerAndReport } from './answers';

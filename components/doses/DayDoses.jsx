@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { TitledCard } from '@/components/ui/card';
-import { useWording } from '@/hooks/useDoses';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { indexById, sortedBy } from '@/lib/lists';
 import { doseTitle, listedTime } from '@/lib/medicines/wording';
 import { DoseRecordRow } from './DoseRecordRow';

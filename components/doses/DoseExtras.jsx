@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useWording } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 import { canBeMoved, lastSites } from '@/lib/medicines/agenda';
 import { placeOf } from '@/lib/medicines/doseStatus';
 import { isSpacedOut, nearestStep } from '@/lib/medicines/steps';

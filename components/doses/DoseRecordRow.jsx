@@ -1,6 +1,6 @@
 import { Row } from '@/components/ui/row';
 import { useNow } from '@/hooks/useClock';
-import { useWording } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 import { isScheduled, takenAt } from '@/lib/medicines/doseStatus';
 import { instantText, shownStatus, whenText } from '@/lib/medicines/wording';
 import { DoseStatus } from './DoseStatus';

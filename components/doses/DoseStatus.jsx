@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Badge } from '@/components/ui/badge';
+import { useWording } from '@/hooks/useWording';
 
 export const STATUS_LOOKS = {
 	taken: { icon: 'check-circle', tone: 'success' },
@@ -11,6 +10,6 @@ export const STATUS_LOOKS = {
 };
 
 export function DoseStatus({ status }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return <Badge label={t(`doses.status.${status}`)} {...STATUS_LOOKS[status]} />;
 }

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MedicineSheet } from '@/components/medicines/LazyMedicineSheet';
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { DoseAgenda } from './DoseAgenda';
 
 export function DosesCard() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const medicines = useRecords('medicines') ?? [];
 	const [isAdding, setAdding] = useState(false);
 	return (

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
 import { useSupply } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 
 /** It sits below the doses, since a Taken tap brings it up and must move no row. */
 export function LowSupply({ medicine }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const supply = useSupply(medicine);
 	if (!supply?.isLow) return null;
 	const text = t('medicines.supply.low', { name: medicine.name, count: supply.left });

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField } from '@/components/ui/choice';
 import { INJECTION_SITES } from '@/constants/medicines';
+import { useWording } from '@/hooks/useWording';
 
 export function SiteField(field) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	// Two to a row, so that left is on the left and right on the right.
 	const options = INJECTION_SITES.map((value) => ({
 		value,

@@ -1,6 +1,7 @@
 import { Bound, FormSheet } from '@/components/ui/form';
-import { useLatestDoses, useWording } from '@/hooks/useDoses';
+import { useLatestDoses } from '@/hooks/useDoses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWording } from '@/hooks/useWording';
 import { lastSites, takenDoses } from '@/lib/medicines/agenda';
 import { doseTitle, lastSitesText } from '@/lib/medicines/wording';
 import { siteFormSchema } from '@/schemas/medicineForms';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useWording } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 import { capitalised } from '@/lib/format';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
 import { lastTakenText, whenText } from '@/lib/medicines/wording';

@@ -1,6 +1,7 @@
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { useLatestDoses, useWording } from '@/hooks/useDoses';
+import { useLatestDoses } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 import { gapToNextDose } from '@/lib/medicines/upcoming';
 import { dueText } from '@/lib/medicines/wording';
 import { byName } from '@/lib/records';

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { useLinked } from '@/hooks/useLinked';
 import { useNames } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { joined } from '@/lib/records';
 import { SpanRow } from './SpanRow';
 
 export function EpisodeRow({ record, ...row }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const type = useLinked('episodeTypes', record.episodeTypeId);
 	const names = useNames('symptomTypes');
 	const symptoms = record.symptomTypeIds.map((id) => names.get(id)).filter(Boolean);

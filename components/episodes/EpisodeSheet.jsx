@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { LinkField } from '@/components/records/LinkField';
 import { RecordSheet } from '@/components/records/RecordSheet';
 import { SymptomTypesField } from '@/components/symptoms/SymptomTypesField';
 import { Bound } from '@/components/ui/form';
 import { ScaleField } from '@/components/ui/scale';
 import { TextField } from '@/components/ui/text-field';
-import { useToday } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
 import { episodeForm } from '@/schemas/episodes';
 import { saveEpisode } from '@/store/episodes';
 import { SpanFields } from './SpanFields';
@@ -14,8 +12,7 @@ import { SpanFields } from './SpanFields';
 const BLANK = { lastDay: null, severity: null, symptomTypeIds: [], newName: '', treatmentNote: '' };
 
 export default function EpisodeSheet({ record, onClose }) {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	return (
 		<RecordSheet
 			collection="episodes"

@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { RecordSheet } from '@/components/records/RecordSheet';
 import { Bound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { namedAs } from '@/lib/records';
 import { episodeTypeForm } from '@/schemas/episodes';
 
 export default function EpisodeTypeSheet({ record, onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const others = useRecords('episodeTypes').filter(({ id }) => id !== record?.id);
 	return (
 		<RecordSheet

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { RecordTabs } from '@/components/records/RecordTabs';
 import { lazyComponent } from '@/components/ui/lazy';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { useWording } from '@/hooks/useWording';
 import { byName } from '@/lib/records';
 import { currentFirst } from '@/lib/spans';
 import { EpisodeRow } from './EpisodeRow';
@@ -41,7 +40,7 @@ const KINDS = [
 ];
 
 export default function EpisodesScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const title = t('common.places.episodes');
 	return (
 		<Screen title={title}>

@@ -1,13 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { DateField } from '@/components/ui/date-field';
 import { Bound } from '@/components/ui/form';
-import { useToday } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
 
 /** The first and last day, labelled by `start` and `end` under `strings`. No end means ongoing. */
 export function SpanFields({ strings }) {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	return (
 		<>
 			<Bound name="day" input={DateField} max={today} label={t(`${strings}.start`)} />

@@ -1,14 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { Note } from '@/components/records/Note';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/row';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { isOngoing, spanText } from '@/lib/spans';
 
 export function SpanRow({ span, detail, note, ...row }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	return (
 		<Row
 			details={[spanText(span, { t, format }), detail]}

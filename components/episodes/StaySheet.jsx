@@ -1,16 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { RecordSheet } from '@/components/records/RecordSheet';
 import { Bound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
-import { useToday } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
 import { hospitalStayForm } from '@/schemas/episodes';
 import { saveStay } from '@/store/episodes';
 import { SpanFields } from './SpanFields';
 
 export default function StaySheet({ record, onClose }) {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	return (
 		<RecordSheet
 			collection="hospitalStays"

@@ -1,15 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { RecordSheet } from '@/components/records/RecordSheet';
 import { Bound } from '@/components/ui/form';
 import { NumberField, TextField } from '@/components/ui/text-field';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { habitForm } from '@/schemas/habits';
 import { saveRecord } from '@/store/data';
 
 export default function HabitSheet({ record, onClose }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const dailyTarget = format.typed(record?.dailyTarget ?? 1);
 	return (
 		<RecordSheet

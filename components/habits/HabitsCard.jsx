@@ -1,19 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CheckRow } from '@/components/records/CheckRow';
 import { TitledCard } from '@/components/ui/card';
-import { useFormat } from '@/hooks/useFormat';
 import { useHabitLogsToday } from '@/hooks/useHabitLogsToday';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { amountText, isReached, logsOf, ownHabits, totalOf } from '@/lib/habits';
 import { confirmByTouch } from '@/services/haptics';
 import { toggleHabit } from '@/store/habits';
 import { WaterCounter } from './WaterCounter';
 
 function HabitCheck({ habit, logs }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const isDone = isReached(habit, logs);
 	const target = amountText(habit.dailyTarget, habit, format);
 	const amount = format.number(totalOf(logs));
@@ -28,7 +26,7 @@ function HabitCheck({ habit, logs }) {
 }
 
 export function HabitsCard() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const habits = ownHabits(useRecords('habits'));
 	const logs = useHabitLogsToday();
 	return (

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '@/components/records/RecordList';
 import { Badge } from '@/components/ui/badge';
@@ -7,10 +6,10 @@ import { Separator, TitledCard } from '@/components/ui/card';
 import { lazyComponent } from '@/components/ui/lazy';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { useFormat } from '@/hooks/useFormat';
 import { useHabitLogsToday } from '@/hooks/useHabitLogsToday';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { amountText, isReached, logsOf, ownHabits } from '@/lib/habits';
 import { volumeText } from '@/lib/volume';
 import { WaterCounter } from './WaterCounter';
@@ -18,8 +17,7 @@ import { WaterCounter } from './WaterCounter';
 const WaterGoalSheet = lazyComponent(() => import('./WaterGoalSheet'));
 
 function HabitRow({ record, onPress }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const isDone = isReached(record, logsOf(record, useHabitLogsToday()));
 	return (
 		<Row
@@ -39,8 +37,7 @@ const KIND = {
 };
 
 export default function HabitsScreen() {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { hydrationGoalMl, unitVolume } = useProfile();
 	const habits = ownHabits(useRecords('habits'));
 	const [isSettingGoal, setSettingGoal] = useState(false);

@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
 import { useHabitLogsToday } from '@/hooks/useHabitLogsToday';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { DRINK_ML, drinksAmong, totalOf } from '@/lib/habits';
 import { volumeText } from '@/lib/volume';
 import { confirmByTouch } from '@/services/haptics';
@@ -17,8 +16,7 @@ import { addDrink, removeLastDrink } from '@/store/habits';
 
 /** Today's water against the goal. Its undo is always in place, so nothing moves after a drink. */
 export function WaterCounter() {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { unitVolume, hydrationGoalMl } = useProfile();
 	const drinks = drinksAmong(useHabitLogsToday(), useRecords('habits'));
 	const total = totalOf(drinks);

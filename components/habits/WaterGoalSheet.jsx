@@ -1,19 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import { Bound, FormSheet } from '@/components/ui/form';
 import { NumberField } from '@/components/ui/text-field';
 import { HIGHEST_GOAL_ML } from '@/constants/profile';
-import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWording } from '@/hooks/useWording';
 import { fromMl, toMl } from '@/lib/volume';
 import { waterGoalForm } from '@/schemas/habits';
 import { setWaterGoal } from '@/store/habits';
 import { showMessage } from '@/store/messages';
 
 export default function WaterGoalSheet({ onClose }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { hydrationGoalMl, unitVolume: unit } = useProfile();
 	const shownGoal = fromMl(hydrationGoalMl, unit);
 	const schema = waterGoalForm(format.decimalMark(), Math.floor(fromMl(HIGHEST_GOAL_ML, unit)));

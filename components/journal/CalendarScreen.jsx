@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -8,8 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { MonthCalendar } from '@/components/ui/month-calendar';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { monthOf, monthRange } from '@/lib/days';
 import { MOODS } from '@/lib/journal/entries';
 import { dailyLevels } from '@/lib/journal/trends';
@@ -20,7 +19,7 @@ const DayMark = ({ mood }) =>
 	mood ? <MoodFace mood={mood} size={26} /> : <Icon name="align-left" tone="muted" size={26} />;
 
 function Key() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-2">
 			{[...MOODS, null].map((mood) => (
@@ -36,8 +35,7 @@ function Key() {
 }
 
 export default function CalendarScreen() {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	const [month, setMonth] = useState(monthOf(today));
 	const levels = dailyLevels(useRecords('journalEntries', monthRange(month)) ?? []);
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
-import { useNow, useToday } from '@/hooks/useClock';
+import { useNow } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { openCheckIn } from '@/lib/journal/entries';
 import { confirmByTouch } from '@/services/haptics';
 import { announce } from '@/services/screenReader';
@@ -17,9 +17,8 @@ import { MoodPicker } from './MoodPicker';
 
 /** One tap on a mood is a whole entry. For a while after, further taps complete that same entry. */
 export function CheckInCard() {
-	const { t } = useTranslation();
+	const { t, today } = useWording();
 	const now = useNow();
-	const today = useToday();
 	const entries = useRecords('journalEntries', { from: today, to: today }) ?? [];
 	const open = openCheckIn(entries, now);
 	const hasNewDraft = useRecords('drafts')?.some((draft) => !draft.entryDay);

@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { entryTime } from '@/lib/journal/entries';
 import { EntryHead, EntryTags } from './EntryParts';
 
 /** An entry in full, to be read. */
 export function DayEntry({ entry, onEdit, onAsk }) {
-	const { t } = useTranslation();
-	const time = useFormat().time(entryTime(entry));
+	const { t } = useWording();
+	const time = useWording().format.time(entryTime(entry));
 	const text = entry.text.trim();
 	return (
 		<Card className="gap-2 pb-1">

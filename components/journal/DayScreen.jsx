@@ -1,6 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DayCare } from '@/components/care/DayCare';
@@ -13,9 +12,8 @@ import { Notice } from '@/components/ui/notice';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
-import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { dayOf, localDate, shiftDay, weekdayOf } from '@/lib/days';
 import { capitalised } from '@/lib/format';
 import { oldestFirst } from '@/lib/journal/entries';
@@ -27,9 +25,7 @@ import { LazyEntrySheet } from './LazyEntrySheet';
 const QuestionSheet = lazyComponent(() => import('@/components/care/QuestionSheet'));
 
 function DayPage({ day }) {
-	const { t } = useTranslation();
-	const format = useFormat();
-	const today = useToday();
+	const { t, format, today } = useWording();
 	const entries = useRecords('journalEntries', { from: day, to: day });
 	const [editing, edit] = useState(null);
 	const [questionText, ask] = useState(null);

@@ -1,15 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Row } from '@/components/ui/row';
-import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { latestFirst } from '@/lib/journal/drafts';
 import { excerpt } from '@/lib/journal/excerpt';
 
 /** Every unsaved draft, or those of `day`, so that none is out of reach. */
 export function DraftRows({ day, onEdit }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const drafts = (useRecords('drafts') ?? []).filter(({ values }) => !day || values.day === day);
 	return latestFirst(drafts).map((draft) => (
 		<Row

@@ -1,12 +1,11 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useDraftKeeper } from '@/hooks/useDraftKeeper';
-import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWording } from '@/hooks/useWording';
 import { draftOf } from '@/lib/journal/drafts';
 import { entryFormSchema } from '@/schemas/journalEntry';
 import { removeRecord } from '@/store/data';
@@ -17,8 +16,7 @@ import { EntryFields } from './EntryFields';
 
 /** Unlike other forms, it asks nothing on closing: it keeps a draft. Only Discard drops words. */
 export function EntryEditor({ id, entry, values: startValues, isResumed, knownTags, onClose }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const form = useSchemaForm(entryFormSchema, startValues);
 	const { keeper, hasDraft, isStored } = useDraftKeeper(form, { id, entry, isResumed });
 

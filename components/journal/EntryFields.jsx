@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipWrap } from '@/components/ui/choice';
@@ -9,7 +8,7 @@ import { ErrorText } from '@/components/ui/field';
 import { Bound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
 import { TimeField } from '@/components/ui/time-field';
-import { useToday } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
 import { shiftDay } from '@/lib/days';
 import { characterCount, TEXT_LIMIT } from '@/schemas/fields';
 import { FatigueField } from './FatigueField';
@@ -20,7 +19,7 @@ const COUNTER_FROM = 9000;
 
 /** It has no `maxLength`, which would cut a paste short without a word. */
 function WordsField(props) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const count = characterCount(props.value);
 	return (
 		<TextField
@@ -38,8 +37,7 @@ function WordsField(props) {
 }
 
 function EntryDayField(props) {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	const shortcuts = { today, yesterday: shiftDay(today, -1) };
 	return (
 		<DateField label={t('common.date')} max={today} {...props}>
@@ -60,7 +58,7 @@ function EntryDayField(props) {
 }
 
 export function EntryFields({ knownTags, isDraftStored }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { subscribe, getFieldState, trigger } = useFormContext();
 	// The error of an empty entry shows on its text, but any field can mend it.
 	useEffect(

@@ -1,10 +1,10 @@
 import { memo, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenList } from '@/components/ui/screen';
 import { useHistory } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { newestFirst } from '@/lib/journal/entries';
 import { DraftRows } from './DraftRows';
 import { EntryRow } from './EntryRow';
@@ -20,7 +20,7 @@ export const EntryList = memo(function EntryList({
 	onClearFilters,
 	onEdit,
 }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { records, isComplete, loadOlder } = useHistory('journalEntries');
 	const latest = useMemo(() => records && newestFirst(records), [records]);
 	const entries = isSearching ? results : latest;

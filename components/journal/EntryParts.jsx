@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { entryTime } from '@/lib/journal/entries';
 import { highlighted } from '@/lib/journal/excerpt';
 import { uniqueTags } from '@/lib/journal/tags';
@@ -34,8 +33,7 @@ export function MarkedText({ text, words, ...props }) {
 
 /** An entry's mood, fatigue and time. */
 export function EntryHead({ entry }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { mood, fatigue } = entry;
 	const details = [
 		format.time(entryTime(entry)),

@@ -1,19 +1,17 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Heading } from '@/components/ui/text';
 import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { excerpt } from '@/lib/journal/excerpt';
 import { dayName } from '@/lib/journal/wording';
 import { EntryHead, EntryTags, MarkedText } from './EntryParts';
 
 function DayLink({ day }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const name = dayName(day, useToday(), { t, format });
 	return (
 		<Tap

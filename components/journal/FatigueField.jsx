@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ScaleField } from '@/components/ui/scale';
+import { useWording } from '@/hooks/useWording';
 
 export function FatigueField(props) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<ScaleField
 			optional

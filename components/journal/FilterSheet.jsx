@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { MultiChoiceField } from '@/components/ui/choice';
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
+import { useWording } from '@/hooks/useWording';
 import { FATIGUE_BANDS } from '@/lib/journal/search';
 import { tagsInUse, uniqueTags } from '@/lib/journal/tags';
 import { bandRange } from '@/lib/journal/wording';
@@ -15,7 +15,7 @@ import { MoodPicker } from './MoodPicker';
 const TAGS_AT_FIRST = 15;
 
 function TagFilter({ entries, value, onChange }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [tags] = useState(() =>
 		uniqueTags([...value, ...tagsInUse(entries).map((tag) => tag.name)]),
 	);
@@ -41,7 +41,7 @@ function TagFilter({ entries, value, onChange }) {
 
 /** Each choice applies at once. `entries` and `results` are null while the journal loads. */
 export default function FilterSheet({ filters, onChange, entries, results, onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const bind = (name) => ({
 		value: filters[name],
 		onChange: (value) => onChange({ ...filters, [name]: value }),

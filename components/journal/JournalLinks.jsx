@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/useWording';
 
 const PAGES = { calendar: 'calendar', trends: 'trending-up', tags: 'tag', reminder: 'bell' };
 
 export function JournalLinks() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<View className="flex-row flex-wrap rounded-lg bg-card px-1">
 			{Object.entries(PAGES).map(([page, icon]) => (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProblemBanner } from '@/components/reminders/ProblemBanner';
@@ -6,6 +5,7 @@ import { useReminderProblem } from '@/components/reminders/useReminderProblem';
 import { SwitchField } from '@/components/ui/switch-field';
 import { TimeField } from '@/components/ui/time-field';
 import { useProfile } from '@/hooks/useProfile';
+import { useWording } from '@/hooks/useWording';
 import { showFailure } from '@/store/messages';
 import { updateProfile } from '@/store/profile';
 
@@ -15,7 +15,7 @@ const remindAt = (journalReminderTime) => updateProfile({ journalReminderTime })
 
 /** Each change is saved at once. `hidesProblem` is for a screen that already shows the permission. */
 export function JournalReminderField({ hidesProblem }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { journalReminderTime: time } = useProfile();
 	const problem = useReminderProblem();
 	return (

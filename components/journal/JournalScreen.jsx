@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '@/components/ui/button';
 import { lazyComponent } from '@/components/ui/lazy';
 import { Screen } from '@/components/ui/screen';
 import { useJournalSearch } from '@/hooks/useJournalSearch';
+import { useWording } from '@/hooks/useWording';
 import { filterCount, NO_FILTERS } from '@/lib/journal/search';
 import { EntryList } from './EntryList';
 import { LazyEntrySheet } from './LazyEntrySheet';
@@ -13,7 +13,7 @@ import { SearchBar } from './SearchBar';
 const FilterSheet = lazyComponent(() => import('./FilterSheet'));
 
 export default function JournalScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [query, setQuery] = useState('');
 	const [filters, setFilters] = useState(NO_FILTERS);
 	const [hasFocusedSearch, setHasFocusedSearch] = useState(false);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Field } from '@/components/ui/field';
 import { ClearButton } from '@/components/ui/scale';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { MOODS } from '@/lib/journal/entries';
 import { moodName, moodWord } from '@/lib/journal/wording';
@@ -12,7 +12,7 @@ import { MoodFace } from './MoodFace';
 
 /** The five faces with their words. With `isMultiple` they are checkboxes. */
 export function MoodPicker({ chosen, onPick, isMultiple, className }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<View
 			role={isMultiple ? 'group' : 'radiogroup'}

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen, ScreenScroll } from '@/components/ui/screen';
+import { useWording } from '@/hooks/useWording';
 import { JournalReminderField } from './JournalReminderField';
 
 export default function ReminderScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<Screen title={t('journal.reminder.title')}>
 			<ScreenScroll>

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
+import { useWording } from '@/hooks/useWording';
 
 export function SearchBar({ query, onChange, onFocus, isFiltered, onOpenFilters }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<View className="flex-row items-center gap-1 pb-2 pl-4 pr-2">
 			<View className="flex-1 justify-center">

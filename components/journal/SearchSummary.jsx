@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { filterNames } from '@/lib/journal/wording';
 import { announceLiveText } from '@/services/screenReader';
 
@@ -13,8 +12,7 @@ const ANNOUNCE_AFTER_MS = 900;
 
 /** How many entries were found, and the filters that narrowed them. */
 export function SearchSummary({ count, filters, onClearFilters }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const found = t('journal.search.found', { count });
 	const names = filterNames(filters, { t, format });
 	useEffect(() => {

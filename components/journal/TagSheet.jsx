@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField } from '@/components/ui/choice';
 import { Bound, FormSheet } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWording } from '@/hooks/useWording';
 import { alphabetical, includesTag, retagged, tidyTag } from '@/lib/journal/tags';
 import { sortedBy } from '@/lib/lists';
 import { hasContent, tagFormSchema } from '@/schemas/journalEntry';
@@ -18,7 +17,7 @@ const MergeField = ({ error, ...props }) => <ChoiceField {...props} />;
 
 /** Renames `tag`, merges it into another of `tags` by giving it that name, or removes it. */
 export function TagSheet({ tag, tags, entries, onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const form = useSchemaForm(tagFormSchema, { name: tag.name });
 	const others = tags.filter(({ id }) => id !== tag.id);
 	const mostUsed = sortedBy(others, ({ count }) => -count).slice(0, MERGE_CHOICES);

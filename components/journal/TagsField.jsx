@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { MultiChoiceField } from '@/components/ui/choice';
 import { Bound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
+import { useWording } from '@/hooks/useWording';
 import { uniqueTags, withTypedTags } from '@/lib/journal/tags';
 
 const RECENT_TAGS = 12;
 
 /** The form's `tags` and `typedTag`: recent tags as buttons, and a field for another. */
 export function TagsField({ knownTags }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { value: tags, onChange: setTags } = useController({ name: 'tags' }).field;
 	const { value: typed, onChange: setTyped } = useController({ name: 'typedTag' }).field;
 	// Buttons are only ever added, so none moves when it is tapped.

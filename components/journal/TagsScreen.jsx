@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
 import { Screen, ScreenList } from '@/components/ui/screen';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { alphabetical, tagsInUse } from '@/lib/journal/tags';
 import { TagSheet } from './TagSheet';
 
 export default function TagsScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const entries = useRecords('journalEntries');
 	const tags = entries && alphabetical(tagsInUse(entries));
 	const [chosen, choose] = useState(null);

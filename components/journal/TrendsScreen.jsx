@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { RangeControl } from '@/components/charts/RangeControl';
 import { TimeChart } from '@/components/charts/TimeChart';
@@ -8,8 +6,8 @@ import { Loading } from '@/components/ui/empty-state';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useChartRange } from '@/hooks/useChartRange';
-import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { aggregate, unitOf } from '@/lib/charts/periods';
 import { SCALES } from '@/lib/charts/scales';
 import { dailyLevels, trendPoints, trendSummary } from '@/lib/journal/trends';
@@ -20,8 +18,7 @@ const MEASURES = {
 };
 
 function Trend({ measure, levels, range, days }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { icon, scale, tone } = MEASURES[measure];
 	const points = trendPoints(levels, measure);
 	const summary = trendSummary({ measure, points, days }, { t, format });
@@ -50,7 +47,7 @@ function Trend({ measure, levels, range, days }) {
 }
 
 export default function TrendsScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { days, range, chooseDays } = useChartRange('journal');
 	const entries = useRecords('journalEntries', range);
 	const levels = entries && dailyLevels(entries);

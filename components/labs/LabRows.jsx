@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { labFlag, rangeText, resultText } from '@/lib/labs';
 import { excerpt } from '@/lib/journal/excerpt';
 import { joined } from '@/lib/records';
@@ -11,8 +9,7 @@ import { joined } from '@/lib/records';
 const ARROWS = { high: 'arrow-up', low: 'arrow-down' };
 
 function useResultParts(test) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const flag = labFlag(test);
 	const range = rangeText(test, { t, format });
 	return {

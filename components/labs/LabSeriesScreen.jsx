@@ -1,14 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { RecordList } from '@/components/records/RecordList';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { labChart, labChartSummary, newestFirst, seriesKey } from '@/lib/labs';
 import { LAB_KIND } from './labKind';
 import { ResultRow } from './LabRows';
@@ -16,8 +15,7 @@ import { ResultRow } from './LabRows';
 const KIND = { ...LAB_KIND, Row: ResultRow };
 
 function LabChart({ chart }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { range, points, band } = chart;
 	return (
 		<Card>
@@ -30,7 +28,7 @@ function LabChart({ chart }) {
 
 /** Every result with the name and unit of the one in the address. */
 export default function LabSeriesScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { id } = useLocalSearchParams();
 	const tests = useRecords('labTests');
 	// Remembered, so that the others stay on show when that one is deleted.

@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { RecordSheet } from '@/components/records/RecordSheet';
 import { DateField } from '@/components/ui/date-field';
 import { Bound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
-import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { labTestForm } from '@/schemas/careTeam';
 
 // Some results are negative, and a phone's decimal keypad has no minus sign.
@@ -20,9 +18,7 @@ const Measure = (props) => <Bound input={TextField} {...SIGNED_KEYPAD} {...props
 
 /** A new result takes its name, unit and range from `template`, an earlier one. */
 export default function LabTestSheet({ record, template, onClose }) {
-	const { t } = useTranslation();
-	const format = useFormat();
-	const today = useToday();
+	const { t, format, today } = useWording();
 	const { name = '', unit = '', refLow, refHigh } = record ?? template ?? {};
 	return (
 		<RecordSheet

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useWording } from '@/hooks/useWording';
 import { useLanguage } from '@/store/language';
 import { unlock, useLock } from '@/store/lock';
 
 export default function LockScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const hasStrings = useLanguage(({ language }) => Boolean(language));
 	const wasRefused = useLock((lock) => lock.wasRefused);
 	useEffect(() => Keyboard.dismiss(), []);

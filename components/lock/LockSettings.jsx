@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { SwitchField } from '@/components/ui/switch-field';
 import { useProfile } from '@/hooks/useProfile';
+import { useWording } from '@/hooks/useWording';
 import { CAN_LOCK } from '@/services/lock';
 import { setAppLock } from '@/store/lock';
 
 export function LockSettings() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { appLock } = useProfile();
 	return (
 		CAN_LOCK && (

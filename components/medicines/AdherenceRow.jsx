@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/useClock';
-import { useWording } from '@/hooks/useDoses';
+import { useWording } from '@/hooks/useWording';
 import { adherenceOf } from '@/lib/medicines/adherence';
 import { countsText, percentText } from '@/lib/medicines/wording';
 

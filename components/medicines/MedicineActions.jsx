@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { RowGroup } from '@/components/ui/card';
 import { lazyComponent } from '@/components/ui/lazy';
 import { Row } from '@/components/ui/row';
-import { useSupply, useWording } from '@/hooks/useDoses';
+import { useSupply } from '@/hooks/useDoses';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { isInUse } from '@/lib/medicines/steps';
 import {
 	countRecordedDoses,

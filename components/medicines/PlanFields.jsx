@@ -1,18 +1,16 @@
 import { Fragment } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Heading } from '@/components/ui/text';
-import { useToday } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
 import { followingStep } from '@/lib/medicines/formValues';
 import { StepFields } from './StepFields';
 
 /** The plan's steps. A plan with one step does not speak of steps at all. */
 export function PlanFields({ canAddStep }) {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	const { getValues, setValue } = useFormContext();
 	const { fields, append, remove } = useFieldArray({ name: 'steps' });
 

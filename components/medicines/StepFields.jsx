@@ -1,5 +1,4 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, MultiChoiceField } from '@/components/ui/choice';
 import { DateField } from '@/components/ui/date-field';
@@ -7,7 +6,7 @@ import { Bound } from '@/components/ui/form';
 import { SwitchField } from '@/components/ui/switch-field';
 import { NumberField, TextField } from '@/components/ui/text-field';
 import { SCHEDULE_TYPES } from '@/constants/medicines';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { daysBetween, shiftDay } from '@/lib/days';
 import { capitalised } from '@/lib/format';
 import { TimesField } from './TimesField';
@@ -25,7 +24,7 @@ function EndField({ index, value, onChange, ...field }) {
 }
 
 function IntervalFields({ name }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const units = ['days', 'months'].map((value) => ({
 		value,
 		label: t(`medicines.units.${value}`),
@@ -58,8 +57,7 @@ function IntervalFields({ name }) {
 
 /** The amount, schedule and dates of the plan's step at `index`. */
 export function StepFields({ index }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const name = (field) => `steps.${index}.${field}`;
 	const [scheduleType, startDate, endDate] = useWatch({
 		name: ['scheduleType', 'startDate', 'endDate'].map(name),

@@ -1,7 +1,7 @@
 import { Bound, FormSheet } from '@/components/ui/form';
 import { NumberField } from '@/components/ui/text-field';
-import { useWording } from '@/hooks/useDoses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWording } from '@/hooks/useWording';
 import { supplyFormSchema } from '@/schemas/medicineForms';
 import { countSupply } from '@/store/medicines';
 import { showMessage } from '@/store/messages';

@@ -1,15 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, IconButton } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { TimeField } from '@/components/ui/time-field';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { anotherTime } from '@/lib/medicines/formValues';
 
 /** One or more clock times. Removing is async, so that a double tap removes only one. */
 export function TimesField({ value: times, onChange, error }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	return (
 		<Field label={t('medicines.times')} error={error}>
 			{times.map((time, index) => (

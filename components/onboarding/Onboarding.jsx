@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReminderPermissionCard } from '@/components/reminders/ReminderPermissionCard';
 import { PlainPage } from '@/components/shell/PlainPage';
@@ -10,13 +9,14 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { LANGUAGE_OPTIONS } from '@/constants/profile';
+import { useWording } from '@/hooks/useWording';
 import { readProblem } from '@/schemas/problem';
 import { profileSchema } from '@/schemas/profile';
 import { applyLanguage, useLanguage } from '@/store/language';
 import { finishOnboarding } from '@/store/profile';
 
 export default function Onboarding() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const locale = useLanguage((state) => state.language);
 	const [typedName, setTypedName] = useState('');
 	const name = profileSchema.shape.displayName.safeParse(typedName);

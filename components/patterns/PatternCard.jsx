@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
@@ -6,14 +5,13 @@ import { TimeChart } from '@/components/charts/TimeChart';
 import { Badge } from '@/components/ui/badge';
 import { Card, Separator } from '@/components/ui/card';
 import { Heading, Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { SCALES } from '@/lib/charts/scales';
 import { timelineOf } from '@/lib/patterns/timeline';
 
 /** One pair: its lift, the counts behind it and its timeline. `symptom` and `trigger` are names. */
 export function PatternCard({ pair, days, symptom, trigger }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { range, points, marks, highDays } = timelineOf(pair, days);
 	const summary = t('patterns.timeline', {
 		from: format.day(range.from),

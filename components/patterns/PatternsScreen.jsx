@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Screen, ScreenList } from '@/components/ui/screen';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { indexById } from '@/lib/lists';
 import { findPatterns, MIN_TRIGGER_DAYS } from '@/lib/patterns/lift';
 import { loggedDays } from '@/lib/symptoms/days';
@@ -14,7 +14,7 @@ import { symptomName, triggerName } from '@/lib/symptoms/names';
 import { PatternCard } from './PatternCard';
 
 function NoPairs({ daysNeeded, hasHighDays }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	if (!daysNeeded && !hasHighDays) {
 		return (
 			<EmptyState
@@ -35,7 +35,7 @@ function NoPairs({ daysNeeded, hasHighDays }) {
 }
 
 export function PatternsScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const logs = useRecords('symptomLogs');
 	const clearDays = useRecords('clearDays');
 	const types = indexById(useRecords('symptomTypes'));

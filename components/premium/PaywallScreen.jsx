@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
@@ -7,11 +5,12 @@ import { Row } from '@/components/ui/row';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useModelSizes } from '@/hooks/useModelSizes';
+import { useWording } from '@/hooks/useWording';
 import { restorePurchases } from '@/store/premium';
 import { Plans } from './Plans';
 
 function Benefits({ isUnlocked }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const sizes = useModelSizes();
 	return (
 		<RowGroup>
@@ -33,7 +32,7 @@ function Benefits({ isUnlocked }) {
 
 /** `list` is a screen's list that takes the offer as its `header`. */
 export function PaywallScreen({ entitlement, list: List }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const offer = (
 		<>
 			{entitlement && (

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { RowGroup, SectionTitle } from '@/components/ui/card';
@@ -7,13 +6,13 @@ import { Loading } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { showFailure } from '@/store/messages';
 import { buyPlan, readOffer } from '@/store/premium';
 
 function Plan({ product: { id, price, currency } }) {
-	const { t } = useTranslation();
-	const { locale } = useFormat();
+	const { t } = useWording();
+	const { locale } = useWording().format;
 	const name = t(`premium.plans.${id}.name`);
 	const terms = t(`premium.plans.${id}.terms`, {
 		price: price.toLocaleString(locale, { style: 'currency', currency }),
@@ -31,7 +30,7 @@ function Plan({ product: { id, price, currency } }) {
 
 /** The plans on sale. A subscriber is offered only Lifetime Access. */
 export function Plans({ isSubscribed }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [offer, setOffer] = useState();
 	const isLoading = offer === undefined;
 	useEffect(() => {

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
+import { useWording } from '@/hooks/useWording';
 
 const restore = async () => (await import('./entry')).restorePurchases();
 
 export function PremiumSettings() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<RowGroup>
 			<Row icon="star" title={t('common.places.paywall')} href="/paywall" />

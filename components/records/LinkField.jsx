@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChoiceField } from '@/components/ui/choice';
 import { Bound } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { byName, NEW_LINK } from '@/lib/records';
 
 /**
@@ -13,7 +13,7 @@ import { byName, NEW_LINK } from '@/lib/records';
  * name is typed into the field `newName`. `resolveLink` turns the two into an id when saving.
  */
 export function LinkField({ name, collection, strings, label }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const records = useRecords(collection) ?? [];
 	const isNew = useWatch({ name }) === NEW_LINK;
 	const options = [

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AddButton, Button } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenList } from '@/components/ui/screen';
+import { useWording } from '@/hooks/useWording';
 
 const itemsOf = (sections) =>
 	sections.flatMap(({ name, records }) =>
@@ -21,7 +21,7 @@ const itemsOf = (sections) =>
  * @param template What the sheet starts from when adding.
  */
 export function RecordList({ kind, sections, template, canAdd = true, ...list }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [opened, setOpened] = useState(null);
 	const { strings, icon, Row, Sheet } = kind;
 	const items = sections && itemsOf(sections);

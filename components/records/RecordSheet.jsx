@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormSheet } from '@/components/ui/form';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWording } from '@/hooks/useWording';
 import { saveRecord } from '@/store/data';
 import { showMessage } from '@/store/messages';
 import { confirm } from '@/store/overlays';
@@ -17,7 +16,7 @@ import { countLinked, deleteWithLinks } from '@/store/records';
  *   the form does not show is kept.
  */
 export function RecordSheet({ collection, strings, record, schema, values, onSave, ...sheet }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const form = useSchemaForm(schema, values);
 
 	async function save(fields) {

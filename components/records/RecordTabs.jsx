@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/choice';
 import { useNow } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { RecordList } from './RecordList';
 
 /**
@@ -11,7 +11,7 @@ import { RecordList } from './RecordList';
  * Each of `kinds` is a RecordList kind, with its `collection` and its `sections(records, now)`.
  */
 export function RecordTabs({ label, kinds, header }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const now = useNow();
 	const [position, setPosition] = useState(0);
 	const kind = kinds[position];

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/useWording';
 
 /** A problem over its remedy, in one row that is also the button. */
 export function ProblemBanner({ problem: { name, remedy, mend }, onHide }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const title = t(`reminders.problems.${name}`);
 	const Frame = mend ? Tap : View;
 	const control = mend && {

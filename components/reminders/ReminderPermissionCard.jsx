@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { useWording } from '@/hooks/useWording';
 import { askForPermission, followPermission } from '@/store/reminderPermission';
 import { ReminderStatus } from './ReminderStatus';
 import { useReminderProblem } from './useReminderProblem';
 
 /** Onboarding's request, and then its outcome. */
 export function ReminderPermissionCard() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const canAsk = useReminderProblem()?.mend === askForPermission;
 	useEffect(() => followPermission(), []);
 	if (!canAsk) return <ReminderStatus />;

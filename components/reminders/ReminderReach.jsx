@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { capabilities } from '@/services/reminders';
 import { useReminders } from '@/store/reminders';
 import { ProblemBanner } from './ProblemBanner';
@@ -9,8 +7,7 @@ import { useReminderProblem } from './useReminderProblem';
 
 /** How far ahead dose reminders are set, or why they will not come. */
 export function ReminderReach() {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const reach = useReminders((state) => state.reach);
 	const problem = useReminderProblem();
 	if (!reach) return null;

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { JournalReminderField } from '@/components/journal/JournalReminderField';
 import { SectionTitle } from '@/components/ui/card';
 import { SwitchField } from '@/components/ui/switch-field';
 import { useProfile } from '@/hooks/useProfile';
+import { useWording } from '@/hooks/useWording';
 import { updateProfile } from '@/store/profile';
 import { ReminderStatus } from './ReminderStatus';
 
 export function ReminderSettings() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { namesInReminders } = useProfile();
 	return (
 		<View className="gap-3">

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/ui/notice';
+import { useWording } from '@/hooks/useWording';
 import { capabilities } from '@/services/reminders';
 import { usePermission } from '@/store/reminderPermission';
 import { ProblemBanner } from './ProblemBanner';
@@ -8,7 +7,7 @@ import { useReminderProblem } from './useReminderProblem';
 
 /** Says that reminders are on, or what is in their way. */
 export function ReminderStatus() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const problem = useReminderProblem();
 	const isKnown = usePermission(({ status }) => status !== null);
 	if (problem) return <ProblemBanner problem={problem} />;

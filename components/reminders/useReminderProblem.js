@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDeviceValue } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { isReminded } from '@/lib/reminders/wanted';
 import * as reminders from '@/services/reminders';
 import { askForPermission, usePermission } from '@/store/reminderPermission';
@@ -12,7 +11,7 @@ import { armReminders, useReminders } from '@/store/reminders';
  * to do, and `mend` does it where the app can.
  */
 export function useReminderProblem() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { status, isExact } = usePermission();
 	const hasRefused = useDeviceValue('hasRefusedReminders');
 	const hasFailed = useReminders((state) => state.hasFailed);

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
+import { useWording } from '@/hooks/useWording';
 import { nameKey } from '@/lib/text';
 import { deleteAll } from '@/store/deleteAll';
 
 export function DeleteAllSheet({ onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [typed, setTyped] = useState('');
 	const [wasTried, setTried] = useState(false);
 	const word = t('settings.deleteAll.word');

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Bound, FormSheet } from '@/components/ui/form';
 import { TextField } from '@/components/ui/text-field';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useWording } from '@/hooks/useWording';
 import { nameFormSchema } from '@/schemas/profile';
 import { updateProfile } from '@/store/profile';
 
 export function NameSheet({ name, onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const form = useSchemaForm(nameFormSchema, { displayName: name ?? '' });
 	return (
 		<FormSheet

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choice';
 import { Row } from '@/components/ui/row';
 import { LANGUAGE_OPTIONS, THEMES, VOLUME_UNITS } from '@/constants/profile';
 import { useProfile } from '@/hooks/useProfile';
+import { useWording } from '@/hooks/useWording';
 import { updateProfile } from '@/store/profile';
 import { NameSheet } from './NameSheet';
 
 export function Preferences() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const profile = useProfile();
 	const [isNaming, setNaming] = useState(false);
 	const optionsOf = (group, values) =>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BackupSettings } from '@/components/backup/BackupSettings';
 import { LockSettings } from '@/components/lock/LockSettings';
@@ -9,11 +8,12 @@ import { Button } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
+import { useWording } from '@/hooks/useWording';
 import { DeleteAllSheet } from './DeleteAllSheet';
 import { Preferences } from './Preferences';
 
 export default function SettingsScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [isDeleting, setDeleting] = useState(false);
 	return (
 		<Screen title={t('common.places.settings')}>

@@ -11,6 +11,7 @@ import { dressWindow } from '@/services/windowChrome';
 import { useLanguage } from '@/store/language';
 import { useOverlays } from '@/store/overlays';
 import { startApp } from '@/store/startup';
+import { WordingProvider } from './WordingProvider';
 
 /** Starts the app and gives its children the theme. They show once its strings and icons are there. */
 export function AppShell({ children }) {
@@ -31,7 +32,9 @@ export function AppShell({ children }) {
 			<StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
 			{/* A phone hides what is behind a sheet from the screen reader by itself. */}
 			<View className="flex-1" aria-hidden={Platform.OS === 'web' && isCovered}>
-				<Layer isTopmost={!isCovered}>{hasIcons && language && children}</Layer>
+				<WordingProvider>
+					<Layer isTopmost={!isCovered}>{hasIcons && language && children}</Layer>
+				</WordingProvider>
 			</View>
 		</SchemeContext>
 	);

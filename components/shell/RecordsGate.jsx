@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { lazyComponent } from '@/components/ui/lazy';
+import { useWording } from '@/hooks/useWording';
 import { useData } from '@/store/data';
 import { useOverlays } from '@/store/overlays';
 import { selectProfile } from '@/store/profile';
@@ -12,7 +12,7 @@ const StorageProblem = lazyComponent(() => import('@/components/backup/StoragePr
 
 /** Shows the app once its records are open and onboarding is done, and otherwise what is in the way. */
 export function RecordsGate({ children }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const status = useData((state) => state.status);
 	const damage = useData((state) => state.damage);
 	const hasProfile = useData((state) => Boolean(selectProfile(state)));

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/useWording';
 
 const TABS = [
 	{ route: 'index', href: '/', name: 'today', icon: 'sun' },
@@ -16,7 +16,7 @@ const TABS = [
 const CURRENT = Platform.OS === 'web' ? { 'aria-current': 'page' } : { 'aria-selected': true };
 
 export function TabBar({ state, insets }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<View
 			role="navigation"

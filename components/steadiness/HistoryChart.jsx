@@ -1,16 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { Loading } from '@/components/ui/empty-state';
-import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { SCALES } from '@/lib/charts/scales';
 import { steadinessHistory } from '@/lib/steadiness/history';
 
 export function HistoryChart({ mode, range }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const sessions = useRecords('steadinessSessions', range);
 	if (!sessions) return <Loading />;
 	const { series, summary } = steadinessHistory(sessions, mode, range, { t, format });

@@ -1,6 +1,5 @@
 import { Redirect, router, Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ErrorText } from '@/components/ui/field';
@@ -9,6 +8,7 @@ import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { LONGEST_MS, MODES } from '@/constants/steadiness';
 import { useTouchSamples } from '@/hooks/useTouchSamples';
+import { useWording } from '@/hooks/useWording';
 import { dayOf } from '@/lib/days';
 import { judgeAttempt } from '@/lib/steadiness/score';
 import { confirmByTouch } from '@/services/haptics';
@@ -17,7 +17,7 @@ import { PadDrawing } from './PadDrawing';
 import SessionSheet from './SessionSheet';
 
 function Countdown({ elapsedMs }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const text = t('steadiness.seconds', { count: Math.ceil((LONGEST_MS.hold - elapsedMs) / 1000) });
 	return (
 		<View className="gap-2">
@@ -34,7 +34,7 @@ function Countdown({ elapsedMs }) {
 }
 
 function Session({ mode }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [outcome, setOutcome] = useState({});
 	const { attempt, handlers } = useTouchSamples({
 		longestMs: LONGEST_MS[mode],

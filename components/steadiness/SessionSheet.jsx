@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { RecordSheet } from '@/components/records/RecordSheet';
 import { Card, TitledCard } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choice';
@@ -8,8 +6,8 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { HANDS } from '@/constants/steadiness';
 import { useChartRange } from '@/hooks/useChartRange';
-import { useFormat } from '@/hooks/useFormat';
 import { useDeviceValue } from '@/hooks/useProfile';
+import { useWording } from '@/hooks/useWording';
 import { steadinessSessionForm } from '@/schemas/steadinessSession';
 import { confirmByTouch } from '@/services/haptics';
 import { addSteadinessSession } from '@/store/steadiness';
@@ -17,8 +15,7 @@ import { HistoryChart } from './HistoryChart';
 
 /** Edits a stored `record`, or saves the `result` that has just been measured. */
 export default function SessionSheet({ record, result, onSaved, onClose }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { range } = useChartRange('steadiness');
 	const lastHand = useDeviceValue('steadinessHand') ?? 'right';
 	const { score, mode } = record ?? result;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RangeControl } from '@/components/charts/RangeControl';
 import { Note } from '@/components/records/Note';
@@ -12,8 +11,8 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { MODES } from '@/constants/steadiness';
 import { useChartRange } from '@/hooks/useChartRange';
-import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { sortedBy } from '@/lib/lists';
 import { joined } from '@/lib/records';
 import { HistoryChart } from './HistoryChart';
@@ -21,8 +20,7 @@ import { HistoryChart } from './HistoryChart';
 const MODE_ICONS = { hold: 'target', spiral: 'rotate-cw' };
 
 function SessionRow({ record: { mode, hand, score, day, at, note }, onPress }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	return (
 		<Row
 			title={t('steadiness.scoreIs', { score: format.number(score, 0) })}
@@ -45,7 +43,7 @@ const KIND = {
 };
 
 function History({ latestMode }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { days, range, chooseDays } = useChartRange('steadiness');
 	const [mode, setMode] = useState(latestMode);
 	return (
@@ -65,7 +63,7 @@ function History({ latestMode }) {
 }
 
 export default function SteadinessScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { records, loadOlder } = useHistory('steadinessSessions');
 	const sessions = records && sortedBy(records, ({ at }) => at, { descending: true });
 	const latest = sessions?.[0];

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RangeControl } from '@/components/charts/RangeControl';
 import { Button } from '@/components/ui/button';
@@ -7,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { DateField } from '@/components/ui/date-field';
 import { ErrorText } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
-import { useToday } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
 import { daysBetween, lastDays } from '@/lib/days';
 import { Progress } from './Progress';
 
@@ -18,8 +17,7 @@ const progressOf = (share) => (share ? 0.5 + share / 2 : 0.1);
 
 /** `writer` comes from useSummaryWriter. */
 export function GenerateCard({ writer }) {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	// A number of days follows today past midnight; picked dates stay.
 	const [choice, choose] = useState(DEFAULT_DAYS);
 	const range = typeof choice === 'number' ? lastDays(choice, today) : choice;

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
 import { ErrorText } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { useModelSizes } from '@/hooks/useModelSizes';
+import { useWording } from '@/hooks/useWording';
 import { cancelDownload, downloadModel, useModelDownload } from '@/store/modelDownload';
 import { Progress } from './Progress';
 
 export function ModelCard() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { status, percent, failure } = useModelDownload();
 	const sizes = useModelSizes();
 	if (!sizes) return null;

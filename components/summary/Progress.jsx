@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/useColors';
+import { useWording } from '@/hooks/useWording';
 import { announce } from '@/services/screenReader';
 
 /** Takes the place of the button that started the work. Cancel is lower, clear of a double tap. */
 export function Progress({ label, share, hint, onCancel }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const colors = useColors();
 	useEffect(() => {
 		announce(label);

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { ScreenList } from '@/components/ui/screen';
-import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { sortedBy } from '@/lib/lists';
 import { madeOnText, periodText } from '@/lib/summary/text';
 import { SummarySheet } from './SummarySheet';
@@ -15,8 +14,7 @@ import { SummarySheet } from './SummarySheet';
  * itself, but waits for a saved summary that is being read, since sheets never nest.
  */
 export function SavedSummaries({ header, draft, onDraftClosed }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const [opened, setOpened] = useState(null);
 	const summaries = useRecords('healthSummaries');
 	const shown = opened ?? draft;

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Loading } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useSummaryWriter } from '@/hooks/useSummaryWriter';
+import { useWording } from '@/hooks/useWording';
 import { checkModel, useModelDownload } from '@/store/modelDownload';
 import { GenerateCard } from './GenerateCard';
 import { ModelCard } from './ModelCard';
@@ -20,7 +20,7 @@ function NewSummary({ writer }) {
 }
 
 export function SummaryScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const writer = useSummaryWriter();
 	return (
 		<Screen title={t('common.places.summary')}>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -6,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { ScreenList } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Heading, Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { periodText, summaryBlocks } from '@/lib/summary/text';
 import { confirm } from '@/store/overlays';
 import {
@@ -34,8 +33,7 @@ function Block({ heading, lines }) {
 
 /** Shows a saved summary, or a draft (which has no id) with Save. */
 export function SummarySheet({ summary, onClose }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const isDraft = !summary.id;
 
 	function closeDraft() {

@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
 import { useNames } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { weekdayOf } from '@/lib/days';
 import { capitalised } from '@/lib/format';
 import { overlayLines } from '@/lib/symptoms/overlays';
@@ -11,8 +9,7 @@ import { Severity } from './Severity';
 
 /** One day of the chart as text, which leads to that day's page. */
 export function ChartDayRow({ chart, day }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const point = chart.points.find((one) => one.day === day);
 	const title = `${capitalised(format.shortWeekday(weekdayOf(day)))} ${format.day(day)}`;
 	const lines = overlayLines(chart.marks, day, useNames('triggers'), t);

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AfterPaint } from '@/components/ui/after-paint';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { periodAround } from '@/lib/charts/periods';
 import { selectionText } from '@/lib/symptoms/figures';
 import { announce } from '@/services/screenReader';
@@ -11,8 +10,7 @@ import { SymptomChart } from './SymptomChart';
 
 /** The chart and the details of its selection, which starts on the last logged day. */
 export function ChartSection({ name, chart, onOpenLog }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { range, points } = chart;
 	const [chosenDay, setChosenDay] = useState(null);
 	const isInRange = chosenDay >= range.from && chosenDay <= range.to;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/choice';
 import { lazyComponent } from '@/components/ui/lazy';
 import { Text } from '@/components/ui/text';
 import { useNames } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { triggersText } from '@/lib/symptoms/wording';
 import { confirmByTouch } from '@/services/haptics';
 import { showMessage } from '@/store/messages';
@@ -15,7 +15,7 @@ const ClearDayTriggers = lazyComponent(() => import('./ClearDayTriggers'));
 
 /** A "No symptoms" mark's triggers, and the way to change them. */
 export function MarkTriggers({ mark }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const text = triggersText(mark.triggerIds, useNames('triggers'), t);
 	const [isOpen, setOpen] = useState(false);
 	return (
@@ -40,7 +40,7 @@ export function MarkTriggers({ mark }) {
 
 /** Shows a day's `mark` and takes it off. Without one, a tap marks today. */
 export function ClearDay({ mark, label }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 
 	async function toggle() {
 		const saved = await (mark ? unmarkClearDay(mark) : markClearToday());

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
+import { useWording } from '@/hooks/useWording';
 import { setClearDayTriggers } from '@/store/symptoms';
 import { NamesField } from './NamesField';
 
 /** The triggers of a day without symptoms. Each tap is saved at once. */
 export default function ClearDayTriggers({ mark }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<NamesField
 			collection="triggers"

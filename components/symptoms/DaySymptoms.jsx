@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TitledCard } from '@/components/ui/card';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { logsOn } from '@/lib/symptoms/days';
 import { ClearDay, MarkTriggers } from './ClearDay';
 import { LazyLogSheet } from './LazyLogSheet';
@@ -10,7 +10,7 @@ import { LogRow } from './LogRow';
 
 /** The logs that cover a day, or its "No symptoms" mark. Nothing for a day that was not logged. */
 export function DaySymptoms({ day }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const range = { from: day, to: day };
 	const logs = logsOn(useRecords('symptomLogs', range) ?? [], day);
 	const mark = useRecords('clearDays', range)?.[0];

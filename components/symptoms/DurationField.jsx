@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField } from '@/components/ui/choice';
 import { NumberField } from '@/components/ui/text-field';
+import { useWording } from '@/hooks/useWording';
 import { QUICK_DURATIONS, UNIT_MINUTES } from '@/lib/symptoms/timing';
 import { durationText } from '@/lib/symptoms/wording';
 
 /** `{ choice, amount, unit }`: a quick duration, still going, a typed amount of a unit, or none. */
 export function DurationField({ value, onChange, ...field }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const options = [
 		...QUICK_DURATIONS.map((minutes) => ({ value: minutes, label: durationText(minutes, t) })),
 		{ value: 'ongoing', label: t('symptoms.ongoing.still') },

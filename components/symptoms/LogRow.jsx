@@ -1,18 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import { Row } from '@/components/ui/row';
 import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
 import { useNames } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { logLines } from '@/lib/symptoms/wording';
 import { Severity } from './Severity';
 
 /** One log, which a tap opens. Among logs of one type, `byDate` titles it by its time instead. */
 export function LogRow({ log, byDate, shownDay, onOpen, className }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const name = useNames('symptomTypes').get(log.symptomTypeId);
 	const context = { today: useToday(), shownDay, triggerNames: useNames('triggers') };
-	const [when, ...rest] = logLines(log, context, { t, format: useFormat() });
+	const [when, ...rest] = logLines(log, context, { t, format: useWording().format });
 	const spoken = [t('symptoms.log.spoken', { name, severity: log.severity }), when, ...rest];
 	return (
 		<Row

@@ -1,18 +1,18 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { byUse } from '@/lib/symptoms/names';
 import { announce } from '@/services/screenReader';
 import { rename, setArchived } from '@/store/symptomNames';
 import { NameEntry } from './NameEntry';
 
 function NameRow({ collection, record: { id, name, archived } }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [isRenaming, setRenaming] = useState(false);
 	const action = (key) => ({
 		label: t(key),
@@ -62,7 +62,7 @@ function NameRow({ collection, record: { id, name, archived } }) {
 
 /** Renames, archives and restores the user's symptom types or triggers. Each change is saved at once. */
 export function NameEditor({ collection }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const records = byUse(collection, useRecords(collection), new Map(), t);
 	return (
 		<View className="gap-2">

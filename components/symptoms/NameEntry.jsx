@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
+import { useWording } from '@/hooks/useWording';
 import { readProblem } from '@/schemas/problem';
 import { listName } from '@/schemas/symptoms';
 import { showFailure } from '@/store/messages';
 
 /** Asks for one name, in place. `onSubmit(name)` resolves with false when the name is taken. */
 export function NameEntry({ label, initialName = '', submitLabel, onSubmit, onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [typed, setTyped] = useState(initialName);
 	const [error, setError] = useState(null);
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipWrap } from '@/components/ui/choice';
 import { Field } from '@/components/ui/field';
 import { useNameChoices } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { toggled } from '@/lib/lists';
 import { choiceKey, isSuggestion } from '@/lib/symptoms/names';
 import { addName } from '@/store/symptomNames';
@@ -19,7 +19,7 @@ const SHOWN_AT_FIRST = 6;
  * place. `value` is a list of ids, or with `single` one id.
  */
 export function NamesField({ collection, single, value, onChange, ...field }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const chosenIds = single ? [value] : value;
 	const [firstChosenIds] = useState(chosenIds);
 	const keptIds = [...firstChosenIds, ...chosenIds];

@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Heading } from '@/components/ui/text';
+import { useWording } from '@/hooks/useWording';
 import { showMessage } from '@/store/messages';
 import { addName } from '@/store/symptomNames';
 import { NameEditor } from './NameEditor';
 import { NameEntry } from './NameEntry';
 
 function NameSection({ collection, title }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [isAdding, setAdding] = useState(false);
 
 	async function add(typed) {
@@ -43,7 +43,7 @@ function NameSection({ collection, title }) {
 }
 
 export default function NamesSheet({ onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<Sheet title={t('symptoms.names.title')} onClose={onClose}>
 			<NameSection collection="symptomTypes" title={t('common.places.symptoms')} />

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
 import { useNames } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { indexById, sortedBy } from '@/lib/lists';
 import { lastDayOf } from '@/lib/symptoms/days';
 import { isConfirmedOn } from '@/lib/symptoms/timing';
@@ -25,8 +24,7 @@ function Answered({ label }) {
 }
 
 function OngoingLog({ log, name, today, onEnd }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const action = (key) => ({
 		label: t(key),
 		'aria-label': t('common.labelled', { label: t(key), value: name }),

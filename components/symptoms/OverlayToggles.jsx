@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { MultiChoiceField } from '@/components/ui/choice';
 import { Text } from '@/components/ui/text';
+import { useWording } from '@/hooks/useWording';
 import { OVERLAY_KINDS } from '@/lib/symptoms/overlays';
 
 /** The chart's `caption`, and the switches for its overlays. They sit above it, so they never move. */
 export function OverlayToggles({ caption, marks, value, onChange }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<View className="-mb-2 -mt-3">

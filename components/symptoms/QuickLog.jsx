@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipWrap } from '@/components/ui/choice';
 import { useNow } from '@/hooks/useClock';
 import { useNameChoices } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { MINUTE_MS } from '@/lib/days';
 import { choiceKey, isSuggestion } from '@/lib/symptoms/names';
 import { confirmByTouch } from '@/services/haptics';
@@ -25,7 +25,7 @@ const OPEN_FOR_MS = 5 * MINUTE_MS;
 
 /** Two taps make a log: a usual symptom, then its severity. Another number corrects that log. */
 export function QuickLog({ todaysLogs }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const now = useNow();
 	const isCovered = useOverlays(({ openSheets }) => openSheets > 0);
 	// The symptoms are put in order again only while they are out of sight.

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/useFormat';
 import { useNames } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { unitOf } from '@/lib/charts/periods';
 import { eachDay, shiftDay } from '@/lib/days';
 import { logsOn } from '@/lib/symptoms/days';
@@ -18,8 +17,8 @@ import { LogRow } from './LogRow';
 
 /** The chart's selected day or week, with buttons that step to the next one. */
 export function SelectionDetails({ chart, selection, onSelectDay, onOpenLog }) {
-	const { t } = useTranslation();
-	const { title, reading } = selectionText(chart, selection, { t, format: useFormat() });
+	const { t } = useWording();
+	const { title, reading } = selectionText(chart, selection, { t, format: useWording().format });
 	const { from, to } = selection;
 	const isDay = unitOf(chart.range) === 'day';
 	const triggerNames = useNames('triggers');

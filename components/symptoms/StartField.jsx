@@ -1,17 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField } from '@/components/ui/choice';
 import { DateField } from '@/components/ui/date-field';
 import { TimeField } from '@/components/ui/time-field';
-import { useNow, useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useClock';
+import { useWording } from '@/hooks/useWording';
 import { quickStarts } from '@/lib/symptoms/timing';
 
 /** `{ choice, day, time }`: one of the quick starts, or an exact day and time. */
 export function StartField({ value, onChange, ...field }) {
-	const { t } = useTranslation();
-	const format = useFormat();
-	const today = useToday();
+	const { t, format, today } = useWording();
 	const starts = [...quickStarts(useNow()), { ...value, choice: 'exact' }];
 	const isExact = value.choice === 'exact';
 	const isObvious = isExact || value.choice === 'now';

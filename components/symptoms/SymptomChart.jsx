@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { Legend } from '@/components/charts/Legend';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { Card } from '@/components/ui/card';
-import { useFormat } from '@/hooks/useFormat';
 import { useDeviceValue } from '@/hooks/useProfile';
+import { useWording } from '@/hooks/useWording';
 import { aggregate, unitOf } from '@/lib/charts/periods';
 import { SCALES } from '@/lib/charts/scales';
 import { chartSummary } from '@/lib/symptoms/figures';
@@ -62,8 +60,7 @@ function legendOf({ points, range }, t) {
 
 /** One symptom over the range, with its overlays and its summary. `chart` is from useSymptomChart. */
 export function SymptomChart({ name, chart, selection, onSelectDay }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const { range, marks } = chart;
 	const switchedOn = useDeviceValue('symptomOverlays') ?? OVERLAY_KINDS;
 	const shown = OVERLAY_KINDS.filter((kind) => switchedOn.includes(kind) && marks[kind].length > 0);

@@ -1,13 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField } from '@/components/ui/choice';
 import { Bound, FormSheet } from '@/components/ui/form';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useNow } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useNames } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { logFormSchema, logFormValues, logFromForm } from '@/lib/symptoms/logForm';
 import { COURSES, SIDES } from '@/schemas/symptoms';
 import { confirmByTouch } from '@/services/haptics';
@@ -22,7 +20,7 @@ import { StartField } from './StartField';
 const callsForCare = (course) => course === 'new' || course === 'worse';
 
 function CourseField({ onChange, ...field }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	async function choose(course) {
 		onChange(course);
 		if (callsForCare(course)) announce(t('symptoms.careLine'));
@@ -42,11 +40,11 @@ function CourseField({ onChange, ...field }) {
 
 /** Edits `log`, or makes a new one, of `symptomTypeId` when that is given. */
 export default function SymptomLogSheet({ log, symptomTypeId, onClose }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const now = useNow();
 	const names = useNames('symptomTypes');
 	const form = useSchemaForm(
-		logFormSchema({ log, now, decimalMark: useFormat().decimalMark() }),
+		logFormSchema({ log, now, decimalMark: useWording().format.decimalMark() }),
 		logFormValues({ log, symptomTypeId }, now),
 	);
 

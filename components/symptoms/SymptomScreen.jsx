@@ -1,6 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RangeControl } from '@/components/charts/RangeControl';
 import { IconButton } from '@/components/ui/button';
@@ -11,6 +10,7 @@ import { useChartRange } from '@/hooks/useChartRange';
 import { useLogHistory } from '@/hooks/useLogHistory';
 import { useRecords } from '@/hooks/useRecords';
 import { useChartRecords, useSymptomChart } from '@/hooks/useSymptomChart';
+import { useWording } from '@/hooks/useWording';
 import { eachDay } from '@/lib/days';
 import { symptomName } from '@/lib/symptoms/names';
 import { ChartDayRow } from './ChartDayRow';
@@ -26,7 +26,7 @@ const dayRows = (range) =>
 		.map((day) => ({ id: day }));
 
 function Symptom({ type }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const name = symptomName(type, t);
 	const { days, range, chooseDays } = useChartRange('symptom');
 	const chart = useSymptomChart(type.id, range);

@@ -1,17 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { TitledCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useNames } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { loggedDays, logsOn } from '@/lib/symptoms/days';
 import { ClearDay } from './ClearDay';
 import { OngoingLogs } from './OngoingLogs';
 import { QuickLog } from './QuickLog';
 
 function SymptomsToday({ today }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const range = { from: today, to: today };
 	const logs = useRecords('symptomLogs', range);
 	const marks = useRecords('clearDays', range);
@@ -41,8 +39,7 @@ function SymptomsToday({ today }) {
 }
 
 export function SymptomsCard() {
-	const { t } = useTranslation();
-	const today = useToday();
+	const { t, today } = useWording();
 	return (
 		<TitledCard
 			title={t('common.places.symptoms')}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AfterPaint } from '@/components/ui/after-paint';
 import { AddButton, IconButton } from '@/components/ui/button';
@@ -9,6 +8,7 @@ import { lazyComponent } from '@/components/ui/lazy';
 import { Screen, ScreenList } from '@/components/ui/screen';
 import { useLogHistory } from '@/hooks/useLogHistory';
 import { useRecords } from '@/hooks/useRecords';
+import { useWording } from '@/hooks/useWording';
 import { LazyLogSheet } from './LazyLogSheet';
 import { LazySymptomScreen } from './LazySymptomScreen';
 import { LogRow } from './LogRow';
@@ -17,7 +17,7 @@ import { TypeList } from './TypeList';
 const NamesSheet = lazyComponent(() => import('./NamesSheet'));
 
 export default function SymptomsScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const types = useRecords('symptomTypes');
 	const { logs, showMore } = useLogHistory();
 	const [sheet, setSheet] = useState(null);

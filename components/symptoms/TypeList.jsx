@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Sparkline } from '@/components/charts/Sparkline';
@@ -6,11 +5,10 @@ import { RowGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Text } from '@/components/ui/text';
-import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
 import { useLatestLogs } from '@/hooks/useLogHistory';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecentLogs } from '@/hooks/useSymptomNames';
+import { useWording } from '@/hooks/useWording';
 import { SCALES } from '@/lib/charts/scales';
 import { lastDays } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
@@ -22,8 +20,8 @@ import { dayText } from '@/lib/symptoms/wording';
 const TREND_DAYS = 14;
 
 function TypeRow({ type, status, range, points }) {
-	const { t } = useTranslation();
-	const trend = figuresText(severityFigures(points), range, { t, format: useFormat() });
+	const { t } = useWording();
+	const trend = figuresText(severityFigures(points), range, { t, format: useWording().format });
 	return (
 		<Tap
 			href={`/symptoms/${encodeURIComponent(type.id)}`}
@@ -46,9 +44,7 @@ function TypeRow({ type, status, range, points }) {
 
 /** Each symptom type with its last log and its last two weeks: the most used first, archived last. */
 export function TypeList({ types }) {
-	const { t } = useTranslation();
-	const format = useFormat();
-	const today = useToday();
+	const { t, format, today } = useWording();
 	const range = lastDays(TREND_DAYS, today);
 	const logs = useRecentLogs() ?? [];
 	const days = loggedDays({ logs, clearDays: useRecords('clearDays', range) ?? [] }, range);

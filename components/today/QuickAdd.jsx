@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AddButton } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { lazyComponent } from '@/components/ui/lazy';
 import { Row } from '@/components/ui/row';
+import { useWording } from '@/hooks/useWording';
 
 const SHEETS = {
 	journal: {
@@ -23,7 +23,7 @@ const SHEETS = {
 
 /** It sits in the header: floating, it would cover the column of Taken buttons. */
 export function QuickAddButton({ shown, show }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const isOpen = shown === 'menu';
 	return (
 		<AddButton
@@ -38,7 +38,7 @@ export function QuickAddButton({ shown, show }) {
 
 /** The menu is not a sheet, since iOS cannot close one and open the next at the same moment. */
 export function QuickAdd({ shown, show }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const isOpen = shown === 'menu';
 	const ChosenSheet = SHEETS[shown]?.Sheet;
 	const close = () => show(null);

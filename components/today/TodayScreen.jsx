@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { NextAppointmentCard } from '@/components/care/NextAppointmentCard';
@@ -12,15 +11,15 @@ import { SymptomsCard } from '@/components/symptoms/SymptomsCard';
 import { AfterPaint } from '@/components/ui/after-paint';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
+import { useWording } from '@/hooks/useWording';
 import { capitalised } from '@/lib/format';
 import { QuickAdd, QuickAddButton } from './QuickAdd';
 
 export function TodayScreen() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { displayName } = useProfile();
-	const date = capitalised(useFormat().longDay(useToday()));
+	const date = capitalised(useWording().format.longDay(useToday()));
 	const [shown, show] = useState(null);
 	return (
 		<Screen

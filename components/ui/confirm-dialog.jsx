@@ -1,12 +1,12 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useWording } from '@/hooks/useWording';
 import { Button } from './button';
 import { Text } from './text';
 
 export default function ConfirmDialog({ question, hostName, container }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
 	return (
 		<AlertDialog.Root open onOpenChange={() => answer(false)}>

@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { monthOf } from '@/lib/days';
 import { IconButton } from './button';
 import { Field } from './field';
@@ -21,9 +19,7 @@ export function DateField({
 	children,
 	...field
 }) {
-	const { t } = useTranslation();
-	const format = useFormat();
-	const today = useToday();
+	const { t, format, today } = useWording();
 	const [openMonth, setOpenMonth] = useState(null);
 
 	function pick(day) {

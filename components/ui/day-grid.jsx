@@ -1,10 +1,9 @@
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
 import { useToday } from '@/hooks/useClock';
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -22,7 +21,7 @@ const THEME = {
 };
 
 function Weekdays() {
-	const format = useFormat();
+	const { format } = useWording();
 	return (
 		<View aria-hidden className="flex-row pb-1">
 			{format.weekdays.map((weekday) => (
@@ -35,8 +34,7 @@ function Weekdays() {
 }
 
 function Day({ date: { dateString: day, day: number } }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const isToday = useToday() === day;
 	const { selected, min, max, markOf, onPick } = use(DaysContext);
 	const isSelected = day === selected;
@@ -73,7 +71,7 @@ function Day({ date: { dateString: day, day: number } }) {
 }
 
 export default function DayGrid({ month, ...days }) {
-	const { firstWeekday } = useFormat();
+	const { firstWeekday } = useWording().format;
 	return (
 		<DaysContext value={days}>
 			{/* A new one for each month: on a change of month the library speaks its name in English. */}

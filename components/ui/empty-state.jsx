@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
+import { useWording } from '@/hooks/useWording';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, text, children }) {
 }
 
 export function Loading() {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const colors = useColors();
 	return (
 		<ActivityIndicator aria-label={t('common.loading')} color={colors.muted} className="py-10" />

@@ -1,8 +1,8 @@
 import { use, useEffect, useRef } from 'react';
 import { FormProvider, useController, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWording } from '@/hooks/useWording';
 import { readProblem } from '@/schemas/problem';
 import { confirm } from '@/store/overlays';
 import { Button } from './button';
@@ -33,7 +33,7 @@ export function FormSheet({
 	onClose,
 	children,
 }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { isDirty } = useFormState({ control: form.control });
 
 	async function closeAfter(action) {
@@ -77,7 +77,7 @@ export function FormSheet({
 
 /** Ties an input (`value`, `onChange`, `error`) to the form's field `name`. Empty is null or ''. */
 export function Bound({ name, input: Input, ...props }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { field, fieldState } = useController({ name });
 	const { ref: register, value, onChange } = field;
 	const reveal = use(RevealContext);

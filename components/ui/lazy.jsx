@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWording } from '@/hooks/useWording';
 import { Button } from './button';
 import { Notice } from './notice';
 
@@ -13,7 +13,7 @@ export function lazyComponent(load) {
 	const fetchComponent = () => load().then((module) => (cache.Component = module.default));
 
 	return function Lazy(props) {
-		const { t } = useTranslation();
+		const { t } = useWording();
 		const [{ Component, hasFailed }, setState] = useState({ ...cache });
 		useEffect(() => {
 			if (Component || hasFailed) return;

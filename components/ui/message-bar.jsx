@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Dimensions, View } from 'react-native';
 
+import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { dismissMessage, useMessage } from '@/store/messages';
 import { Button, IconButton } from './button';
@@ -19,7 +19,7 @@ export function noteTouch({ nativeEvent }) {
 }
 
 function Message({ text, undo, isError }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [isMirrored] = useState(wasTouchedInCorner);
 	const direction = isMirrored ? 'flex-row-reverse' : 'flex-row';
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { monthOf, shiftMonth } from '@/lib/days';
 import { capitalised } from '@/lib/format';
 import { Button } from './button';
@@ -14,8 +13,7 @@ import { Text } from './text';
 const DayGrid = lazyComponent(() => import('./day-grid'));
 
 function MonthJump({ month, onPick }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const [year, setYear] = useState(Number(month.slice(0, 4)));
 	const options = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index)).map(
 		(value) => ({
@@ -50,8 +48,7 @@ function MonthJump({ month, onPick }) {
  * It needs the page's full width to keep each day 44 points wide.
  */
 export function MonthCalendar({ month, onMonthChange, ...days }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const [isJumping, setJumping] = useState(false);
 
 	function jumpTo(chosen) {

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { Icon } from './icon';
 import { Tap } from './tap';
@@ -7,7 +6,7 @@ import { Text } from './text';
 
 /** A field that shows its value and opens its picker below itself. */
 export function PickerButton({ label, text, isEmpty, icon, isOpen, error, onPress }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<Tap
 			aria-label={t('common.labelled', { label, value: text })}

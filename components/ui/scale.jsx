@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWording } from '@/hooks/useWording';
 import { Button } from './button';
 import { Field } from './field';
 import { OptionGrid } from './option-grid';
@@ -10,7 +10,7 @@ const POINTS = Array.from({ length: 11 }, (_, point) => point);
 
 /** Unsets the field called `label`. */
 export function ClearButton({ label, onChange }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<Button
 			variant="plain"
@@ -26,7 +26,7 @@ export function ClearButton({ label, onChange }) {
  * has a Clear button: a second tap on the number would clear it by tremor.
  */
 export function ScaleField({ value, onChange, lowWord, highWord, optional, ...field }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const options = POINTS.map((point) => ({
 		value: point,
 		text: String(point),

@@ -1,8 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWording } from '@/hooks/useWording';
 import { useOverlays } from '@/store/overlays';
 import { IconButton } from './button';
 import { Loading } from './empty-state';
@@ -26,7 +26,7 @@ function ScreenMessages() {
  * button. Put a ScreenScroll or a ScreenList inside, then an AddButton if it has one.
  */
 export function Screen({ title, subtitle, isTab = false, actions, children }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { top, bottom } = useSafeAreaInsets();
 	return (
 		<View

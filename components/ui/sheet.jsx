@@ -1,10 +1,10 @@
 import { createContext, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useConcealment } from '@/hooks/useConcealment';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
+import { useWording } from '@/hooks/useWording';
 import { registerSheet } from '@/store/overlays';
 import { Button, IconButton } from './button';
 import { KeyboardRoom, SCROLL_AROUND_KEYBOARD } from './keyboard-room';
@@ -20,7 +20,7 @@ export const RevealContext = createContext(() => {});
  * Sheets never nest. With `scrolls={false}` its child is a list that scrolls by itself.
  */
 export function Sheet({ title, onClose, onSave, scrolls = true, children }) {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { top, bottom } = useSafeAreaInsets();
 	const isStill = useReduceMotion() || Platform.OS === 'web';
 	const { isConcealed } = useConcealment();

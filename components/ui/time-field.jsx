@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '@/hooks/useFormat';
+import { useWording } from '@/hooks/useWording';
 import { clockTime } from '@/lib/days';
 import { Button, IconButton } from './button';
 import { Field } from './field';
@@ -13,8 +12,7 @@ import { Text } from './text';
 const MINUTES_A_DAY = 24 * 60;
 
 function TimePicker({ value, onChange, onDone }) {
-	const { t } = useTranslation();
-	const format = useFormat();
+	const { t, format } = useWording();
 	const [hour, minute] = value.split(':').map(Number);
 
 	const hours = Array.from({ length: 24 }, (_, option) => {
@@ -66,7 +64,7 @@ function TimePicker({ value, onChange, onDone }) {
 
 /** An `HH:mm` clock time, picked from inline buttons. `aside` sits beside it, such as a remove button. */
 export function TimeField({ value, onChange, aside, ...field }) {
-	const format = useFormat();
+	const { format } = useWording();
 	const [isOpen, setOpen] = useState(false);
 	return (
 		<Field {...field}>

@@ -1,3 +1,0 @@
-import { useLanguage } from '@/store/language';
-
-export const useFormat = () => useLanguage((state) => state.format);
