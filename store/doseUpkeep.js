@@ -44,9 +44,10 @@ function zoneChange(device, now) {
 /**
  * Brings every medicine's doses up to the transaction's time, and writes nothing if they are.
  * The device remembers the plans that are over and settled, so that their months stay unread.
- * `readsAll` trusts nothing about the stored doses, as is needed after an import.
+ * `readsAll` trusts nothing about the stored doses, as is needed after an import. `onlyIds` limits
+ * it to some medicines.
  */
-export async function updateDoses(transaction, { readsAll = false } = {}) {
+export async function updateDoses(transaction, { readsAll = false, onlyIds } = {}) {
 	const { read, now, damagedShelves } = transaction;
 	const medicines = await read('medicines');
 	if (!medicines.length || damagedShelves('medicines').length) return;
@@ -56,14 +57,16 @@ export async function updateDoses(transaction, { readsAll = false } = {}) {
 	const closedBefore = device.closedPlans ?? [];
 	const isClosed = (medicine) =>
 		!readsAll && !hasDosesAhead(medicine, today) && closedBefore.includes(planKey(medicine));
-	const open = medicines.filter((medicine) => !isClosed(medicine));
+	const isWanted = ({ id }) => !onlyIds || onlyIds.includes(id);
+	const wanted = medicines.filter(isWanted);
+	const open = wanted.filter((medicine) => !isClosed(medicine));
 	const latest = readsAll
 		? byMedicine(await read('doseEvents'))
 		: await readLatestDoses(transaction, open);
 
 	const missed = [];
-	const closedPlans = [];
-	for (const medicine of medicines) {
+	const closedPlans = medicines.filter((other) => !isWanted(other) && isClosed(other)).map(planKey);
+	for (const medicine of wanted) {
 		const doses = latest.get(medicine.id) ?? [];
 		const changes = reconcile(medicine, doses, +now, { isClosed: isClosed(medicine) });
 		const saved = writeDoses(transaction, changes);
@@ -75,7 +78,7 @@ export async function updateDoses(transaction, { readsAll = false } = {}) {
 			closedPlans.push(planKey(medicine));
 	}
 
-	const notes = zoneChange(device, now);
+	const notes = onlyIds ? {} : zoneChange(device, now);
 	if (missed.flat().length) notes.doseGaps = withGap(device.doseGaps, missed.flat(), today);
 	if (`${closedPlans.sort()}` !== `${closedBefore}`) notes.closedPlans = closedPlans;
 	if (Object.keys(notes).length) await patchSingle(transaction, 'device', notes);

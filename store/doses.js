@@ -39,9 +39,10 @@ export function keepDosesCurrent() {
  * hold old copies, so the stored ones are read again. Resolves with them as they were before.
  */
 function changeDoses(doses, change) {
+	const onlyIds = doses.map((dose) => dose.medicineId);
 	return transact(async (transaction) => {
 		// Catching up comes first: an answered dose says that all before it exist.
-		await updateDoses(transaction);
+		await updateDoses(transaction, { onlyIds });
 		const days = doses.map((dose) => dose.day).sort();
 		const range = { from: days[0], to: days[days.length - 1] };
 		const stored = indexById(days.length ? await transaction.read('doseEvents', range) : []);
@@ -50,14 +51,14 @@ function changeDoses(doses, change) {
 			.map((before) => ({ before, after: before && change(before, transaction.now) }))
 			.filter(({ after }) => after);
 		writeDoses(transaction, { saved: changes.map(({ after }) => after) });
-		await updateDoses(transaction);
+		await updateDoses(transaction, { onlyIds });
 		return changes.map(({ before }) => before);
 	});
 }
 
 /**
- * Answers doses (each needs its `id` and `day`) as `taken`, `skipped` or `missed`, and leaves any
- * that has an answer. With `onTime`, they were taken when planned and not just now.
+ * Answers doses as `taken`, `skipped` or `missed`, and leaves any that has an answer.
+ * With `onTime`, they were taken when planned and not just now.
  */
 export const answerDoses = (doses, status, { onTime = false } = {}) =>
 	changeDoses(doses, (dose, now) => {
