@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { memo } from 'react';
+import { Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Tap } from '@/components/ui/tap';
@@ -8,7 +9,12 @@ import { doseTitle, dueText } from '@/lib/medicines/wording';
 import { DoseLabel } from './DoseLabel';
 import { DoseStatus } from './DoseStatus';
 
-const UNSEEN = { opacity: 0, pointerEvents: 'none' };
+// In a browser, only `visibility` also takes a control away from the keyboard.
+const UNSEEN = {
+	opacity: 0,
+	pointerEvents: 'none',
+	...Platform.select({ web: { visibility: 'hidden' } }),
+};
 
 /** "Baclofen 10 mg, 14:00". Another day's dose says its day, since today's may be beside it. */
 export function doseName({ medicine, dose }, wording) {
@@ -16,6 +22,14 @@ export function doseName({ medicine, dose }, wording) {
 		dose.day === wording.today ? wording.format.time(slotOf(dose)) : dueText(dose, wording);
 	return `${doseTitle(medicine, dose.dose)}, ${when}`;
 }
+
+// Nobody sees a spent control, so it is not drawn again.
+const Control = memo(
+	function Control({ children }) {
+		return children;
+	},
+	(_, { isSpent }) => isSpent,
+);
 
 /**
  * Holds a control. Once `isSpent`, the control keeps its room unseen, so that nothing moves and a
@@ -25,11 +39,30 @@ export function AnswerSpot({ isSpent, result, children }) {
 	return (
 		<View className="ml-auto max-w-full">
 			<View aria-hidden={isSpent} style={isSpent ? UNSEEN : undefined}>
-				{children}
+				<Control isSpent={isSpent}>{children}</Control>
 			</View>
 			{isSpent && (
 				<View className="absolute inset-0 flex-row items-center justify-end">{result}</View>
 			)}
+		</View>
+	);
+}
+
+function AnswerButtons({ name, other, isLeading, onAnswer }) {
+	const { t } = useWording();
+	return (
+		<View className="flex-row flex-wrap justify-end gap-2">
+			{[other, 'taken'].map((status) => (
+				<Button
+					key={status}
+					large
+					variant={status !== 'taken' ? 'plain' : isLeading ? 'primary' : 'secondary'}
+					className={status === 'taken' && 'px-3'}
+					label={t(`doses.status.${status}`)}
+					aria-label={t('common.labelled', { label: t(`doses.status.${status}`), value: name })}
+					onPress={() => onAnswer(status)}
+				/>
+			))}
 		</View>
 	);
 }
@@ -40,31 +73,22 @@ export function AnswerRow({ entry, detail, other = 'skipped', isLeading, onAnswe
 	const { t } = wording;
 	const { dose, medicine } = entry;
 	const isDone = isAnswered(dose);
-	const named = (label) => t('common.labelled', { label, value: doseName(entry, wording) });
-	const isEditable = isDone && Boolean(onEdit);
-	const Name = isEditable ? Tap : View;
-	const editing = isEditable && { 'aria-label': named(t('common.edit')), onPress: onEdit };
+	const name = doseName(entry, wording);
 
 	return (
 		<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-			<Name className="min-h-12 shrink grow basis-[6rem] justify-center" {...editing}>
+			<View className="min-h-12 shrink grow basis-[6rem] justify-center">
 				<DoseLabel name={medicine.name} amount={dose.dose} detail={detail} />
-			</Name>
+				{isDone && onEdit && (
+					<Tap
+						aria-label={t('common.labelled', { label: t('common.edit'), value: name })}
+						className="absolute inset-0 active:bg-card"
+						onPress={onEdit}
+					/>
+				)}
+			</View>
 			<AnswerSpot isSpent={isDone} result={<DoseStatus status={dose.status} />}>
-				<View className="flex-row flex-wrap justify-end gap-2">
-					{[other, 'taken'].map((status) => (
-						<Button
-							key={status}
-							large
-							variant={status !== 'taken' ? 'plain' : isLeading ? 'primary' : 'secondary'}
-							className={status === 'taken' && 'px-3'}
-							label={t(`doses.status.${status}`)}
-							aria-label={named(t(`doses.status.${status}`))}
-							disabled={isDone}
-							onPress={() => onAnswer(status)}
-						/>
-					))}
-				</View>
+				<AnswerButtons name={name} other={other} isLeading={isLeading} onAnswer={onAnswer} />
 			</AnswerSpot>
 		</View>
 	);

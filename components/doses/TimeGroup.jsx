@@ -6,11 +6,11 @@ import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/useWording';
 import { capitalised } from '@/lib/format';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
-import { lastTakenText, whenText } from '@/lib/medicines/wording';
+import { whenText } from '@/lib/medicines/wording';
 import { confirm } from '@/store/overlays';
-import { AnswerRow, AnswerSpot, doseName } from './AnswerRow';
+import { AgendaRow } from './AgendaRow';
+import { AnswerSpot, doseName } from './AnswerRow';
 import { answerAndReport } from './answers';
-import { DoseExtras } from './DoseExtras';
 
 const LOOKS = {
 	due: { icon: 'bell', tone: 'tint' },
@@ -31,33 +31,40 @@ function headingOf({ day, slot, phase, entries }, wording) {
 	return isDone ? time : `${time} · ${t(`doses.phases.${phase}`)}`;
 }
 
+const namesOf = (entries, wording) => entries.map((entry) => doseName(entry, wording)).join('; ');
+
+const confirmEarly = (dose, names, { t, format }) =>
+	confirm({
+		title: t('doses.early.title', { time: format.time(slotOf(dose)) }),
+		message: t('doses.early.message', { names }),
+		confirmLabel: t('doses.early.confirm'),
+	});
+
+/** `answer(entries, status)`, which stays the same function from one answer to the next. */
+function useAnswering(phase, onHold) {
+	const wording = useWording();
+	const { t } = wording;
+	return async function answer(chosen, status) {
+		const doses = chosen.map(({ dose }) => dose);
+		const names = namesOf(chosen, wording);
+		const isEarly = phase === 'later' && status === 'taken';
+		if (isEarly && !(await confirmEarly(doses[0], names, wording))) return false;
+		onHold(chosen);
+		const text = t('common.labelled', { label: t(`doses.status.${status}`), value: names });
+		await answerAndReport(doses, status, text, { onTime: phase === 'question' });
+	};
+}
+
 /** The doses of one clock time. `onHold(entries)` is told before any of them is answered. */
 export function TimeGroup({ group, onHold, onOpen }) {
 	const wording = useWording();
-	const { t, format } = wording;
+	const { t } = wording;
 	const { phase, entries } = group;
 	const open = entries.filter(({ dose }) => !isAnswered(dose));
 	const isSeveral = entries.length > 1 && phase !== 'answered';
 	const isLeading = phase === 'due' || phase === 'overdue';
 	const { icon, tone } = LOOKS[open.length ? phase : 'answered'];
-	const namesOf = (chosen) => chosen.map((entry) => doseName(entry, wording)).join('; ');
-
-	async function answer(chosen, status) {
-		const doses = chosen.map(({ dose }) => dose);
-		const isEarly = phase === 'later' && status === 'taken';
-		const question = {
-			title: t('doses.early.title', { time: format.time(slotOf(doses[0])) }),
-			message: t('doses.early.message', { names: namesOf(chosen) }),
-			confirmLabel: t('doses.early.confirm'),
-		};
-		if (isEarly && !(await confirm(question))) return false;
-		onHold(chosen);
-		const text = t('common.labelled', {
-			label: t(`doses.status.${status}`),
-			value: namesOf(chosen),
-		});
-		await answerAndReport(doses, status, text, { onTime: phase === 'question' });
-	}
+	const answer = useAnswering(phase, onHold);
 
 	return (
 		<View className="gap-3">
@@ -77,28 +84,21 @@ export function TimeGroup({ group, onHold, onOpen }) {
 							label={t('doses.allTaken')}
 							aria-label={t('common.labelled', {
 								label: t('doses.allTaken'),
-								value: namesOf(open),
+								value: namesOf(open, wording),
 							})}
-							disabled={!open.length}
 							onPress={() => answer(open, 'taken')}
 						/>
 					</AnswerSpot>
 				)}
 			</View>
 			{entries.map((entry) => (
-				<View key={entry.dose.id}>
-					<AnswerRow
-						entry={entry}
-						detail={entry.medicine.instruction}
-						isLeading={isLeading && !isSeveral}
-						onAnswer={(status) => answer([entry], status)}
-						onEdit={() => onOpen({ kind: 'answer', medicine: entry.medicine, dose: entry.dose })}
-					/>
-					<Text variant="small" tone="muted">
-						{lastTakenText(entry.taken, wording)}
-					</Text>
-					<DoseExtras entry={entry} onOpen={onOpen} />
-				</View>
+				<AgendaRow
+					key={entry.dose.id}
+					{...entry}
+					isLeading={isLeading && !isSeveral}
+					onAnswer={answer}
+					onOpen={onOpen}
+				/>
 			))}
 		</View>
 	);

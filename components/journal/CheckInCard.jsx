@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Standby } from '@/components/ui/after-paint';
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
 import { useNow } from '@/hooks/useClock';
@@ -45,14 +46,14 @@ export function CheckInCard() {
 			link={entries.length > 0 && dayLink}
 		>
 			<MoodPicker className="-mx-2 p-0" chosen={[open?.mood]} onPick={(mood) => record({ mood })} />
-			{open && (
+			<Standby isShown={Boolean(open)}>
 				<FatigueField
 					// Clearing the only thing that it holds would leave an empty entry.
-					optional={open.mood != null}
-					value={open.fatigue}
+					optional={open?.mood != null}
+					value={open?.fatigue}
 					onChange={(fatigue) => record({ fatigue })}
 				/>
-			)}
+			</Standby>
 			<Button
 				variant="secondary"
 				icon="edit-3"
