@@ -42,7 +42,7 @@ function recordsOn(collection, shelf) {
 }
 
 /** Shows screens what has been loaded or committed, keeping the identity of all that is unchanged. */
-function publish(collections, extra) {
+function publish(collections = recordStore.takeTouched(), extra) {
 	const state = useData.getState();
 	const changed = {};
 	for (const collection of collections) {
@@ -113,7 +113,7 @@ export function transact(work, options) {
 			if (changes.size) await recordStore.commit(changes, options);
 			return { value, changed: [...changes.keys()] };
 		} finally {
-			publish(Object.keys(recordStore.loaded).concat(...changes.keys()));
+			publish();
 		}
 	});
 	// Old pages that cannot be removed now go after a later commit, or at the next launch.
@@ -140,7 +140,7 @@ export function loadRecords(collection, range) {
 			wanted = null;
 			if (!recordStore) return;
 			await recordStore.load(requests);
-			publish(requests.map(([name]) => name));
+			publish();
 		});
 	}
 	wanted.push([collection, range]);

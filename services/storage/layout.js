@@ -21,10 +21,10 @@ export class StorageError extends Error {
 export const pageKey = (collection, shelf, serial) =>
 	`${PAGE_PREFIX}${collection}/${shelf}/${serial}`;
 
-/** The `collection` and `serial` that a page's key was made from. */
+/** The `collection`, `shelf` and `serial` that a page's key was made from. */
 export function placeOfPage(key) {
-	const [collection, , serial] = key.slice(PAGE_PREFIX.length).split('/');
-	return { collection, serial: Number(serial) };
+	const [collection, shelf, serial] = key.slice(PAGE_PREFIX.length).split('/');
+	return { collection, shelf, serial: Number(serial) };
 }
 
 export const isPageKey = (key) => key.startsWith(PAGE_PREFIX);
@@ -34,13 +34,10 @@ export const emptyRoot = () => ({ format: FORMAT_VERSION, nextSerial: 1, pages: 
 
 export const rootText = (root) => JSON.stringify(root).padEnd(ROOT_MIN_CHARACTERS);
 
-export function keysInRoot(root) {
-	const pageKeys = Object.entries(root.pages).flatMap(([collection, shelves]) =>
-		Object.entries(shelves).flatMap(([shelf, serials]) =>
-			serials.map((serial) => pageKey(collection, shelf, serial)),
-		),
-	);
-	return new Set([...pageKeys, ...root.kept]);
+/** Whether the root lists a page, as current or as damaged and kept. */
+export function isInRoot(root, key) {
+	const { collection, shelf, serial } = placeOfPage(key);
+	return root.pages[collection]?.[shelf]?.includes(serial) || root.kept.includes(key);
 }
 
 function parseJson(text) {

@@ -2,8 +2,8 @@
 import { listKeys, readValues, removeValues, writeValues } from './keyValue';
 import {
 	emptyRoot,
+	isInRoot,
 	isPageKey,
-	keysInRoot,
 	parsePage,
 	parseRoot,
 	ROOT_KEY,
@@ -76,7 +76,8 @@ export async function commitPages(entries, root, { isFirstCommit, onProgress }) 
 
 /** Removes the pages that the root no longer lists: those among `keys`, or all of them. */
 export async function removeStalePages(root, keys) {
-	const current = keysInRoot(root);
-	const stale = (keys ?? (await listKeys())).filter((key) => isPageKey(key) && !current.has(key));
+	const stale = (keys ?? (await listKeys())).filter(
+		(key) => isPageKey(key) && !isInRoot(root, key),
+	);
 	if (stale.length) await removeValues(stale);
 }

@@ -28,6 +28,7 @@ export class RecordStore {
 	/** collection → record id → shelf, for the same shelves. */
 	homes = {};
 	staleKeys = [];
+	touched = new Set();
 
 	static async open() {
 		return new RecordStore(await readRoot());
@@ -64,6 +65,13 @@ export class RecordStore {
 		);
 	}
 
+	/** The collections that were loaded from or changed since the last call. */
+	takeTouched() {
+		const collections = [...this.touched];
+		this.touched.clear();
+		return collections;
+	}
+
 	/** Loads the shelves that each `[collection, range]` needs. */
 	load(requests) {
 		return this.loadShelves(
@@ -97,6 +105,7 @@ export class RecordStore {
 	}
 
 	remember(collection, shelf, pages) {
+		this.touched.add(collection);
 		(this.loaded[collection] ??= {})[shelf] = pages;
 		const homes = (this.homes[collection] ??= new Map());
 		for (const page of pages) for (const { id } of page.records) homes.set(id, shelf);
@@ -163,6 +172,7 @@ export class RecordStore {
 
 		Object.assign(this, { root, isFirstCommit: false, staleKeys: [...this.staleKeys, ...oldKeys] });
 		for (const { collection, shelves, replacesAll } of updates) {
+			this.touched.add(collection);
 			if (replacesAll) {
 				delete this.loaded[collection];
 				delete this.homes[collection];
