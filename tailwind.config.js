@@ -8,10 +8,27 @@ const STEPS = [
 const rem = (points) => `${points / 16}rem`;
 const type = (size, lineHeight) => [rem(size), rem(lineHeight)];
 
+// In a browser these put rules on every element, used or not, which slows each paint.
+const ON_EVERY_ELEMENT = [
+	'preflight',
+	'transform',
+	'borderSpacing',
+	'touchAction',
+	'scrollSnapType',
+	'gradientColorStops',
+	'fontVariantNumeric',
+	'ringWidth',
+	'boxShadow',
+	'filter',
+	'backdropFilter',
+	'contain',
+];
+
 module.exports = {
 	content: ['./app/**/*.jsx', './components/**/*.{js,jsx}', '!**/__tests__/**'],
 	presets: [require('nativewind/preset')],
 	darkMode: 'class',
+	corePlugins: Object.fromEntries(ON_EVERY_ELEMENT.map((plugin) => [plugin, false])),
 	theme: {
 		colors: {
 			transparent: 'transparent',

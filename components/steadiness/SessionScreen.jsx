@@ -61,7 +61,7 @@ function Session({ mode }) {
 					role="group"
 					aria-label={t(`steadiness.modes.${mode}.pad`)}
 					accessibilityHint={t('steadiness.padHint')}
-					className="mt-2 self-center rounded-lg bg-card web:touch-none web:select-none"
+					className="mt-2 self-center rounded-lg bg-card web:[touch-action:none] web:select-none"
 					{...handlers}
 				>
 					<PadDrawing mode={mode} trail={attempt?.samples ?? []} />
