@@ -1,3 +1,1 @@
-import { lazyComponent } from '@/components/ui/lazy';
-
-export default lazyComponent(() => import('@/components/medicines/MedicineScreen'));
+export { LazyMedicineScreen as default } from '@/components/medicines/LazyMedicineScreen';

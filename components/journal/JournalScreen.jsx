@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { AddButton } from '@/components/ui/button';
-import { lazyComponent } from '@/components/ui/lazy';
+import { lazyComponent, Preload } from '@/components/ui/lazy';
 import { Screen } from '@/components/ui/screen';
 import { useJournalSearch } from '@/hooks/useJournalSearch';
 import { useWording } from '@/hooks/useWording';
@@ -35,6 +35,7 @@ export default function JournalScreen() {
 			/>
 			<EntryList {...search} filters={filters} onClearFilters={clearFilters} onEdit={edit} />
 			<AddButton label={t('journal.newEntry')} onPress={() => edit({})} />
+			<Preload component={LazyEntrySheet} />
 			{editing && <LazyEntrySheet {...editing} onClose={() => edit(null)} />}
 			{isFiltering && (
 				<FilterSheet

@@ -113,6 +113,11 @@ function MedicinePage({ medicine }) {
 	);
 }
 
+export function RecordsLoader() {
+	useRecords('doseEvents', lastDays(Math.max(...PERIODS), useWording().today));
+	return null;
+}
+
 export default function MedicineScreen() {
 	const { id } = useLocalSearchParams();
 	const medicine = useRecords('medicines')?.find((stored) => stored.id === id);

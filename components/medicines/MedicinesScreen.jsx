@@ -4,6 +4,7 @@ import { ReminderReach } from '@/components/reminders/ReminderReach';
 import { AddButton } from '@/components/ui/button';
 import { SectionTitle, TitledCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Preload } from '@/components/ui/lazy';
 import { Row } from '@/components/ui/row';
 import { Screen, ScreenList } from '@/components/ui/screen';
 import { useNow } from '@/hooks/useClock';
@@ -16,6 +17,7 @@ import { isInUse, nearestStep } from '@/lib/medicines/steps';
 import { doseTitle, endText, percentText, scheduleText } from '@/lib/medicines/wording';
 import { nameKey } from '@/lib/text';
 import { AdherenceRow } from './AdherenceRow';
+import { LazyMedicineScreen } from './LazyMedicineScreen';
 import { MedicineSheet } from './LazyMedicineSheet';
 
 const PERIOD_DAYS = 30;
@@ -83,6 +85,7 @@ export default function MedicinesScreen() {
 				}
 			/>
 			<AddButton label={t('medicines.add')} onPress={() => setAdding(true)} />
+			<Preload component={LazyMedicineScreen} />
 			{isAdding && <MedicineSheet onClose={() => setAdding(false)} />}
 		</Screen>
 	);

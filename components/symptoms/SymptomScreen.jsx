@@ -87,18 +87,13 @@ function Symptom({ type }) {
 	);
 }
 
-function ChartRecordsLoader() {
+export function RecordsLoader() {
 	useChartRecords(useChartRange('symptom').range);
 	return null;
 }
 
-function RoutedSymptom() {
+export default function SymptomScreen() {
 	const { id } = useLocalSearchParams();
 	const type = useRecords('symptomTypes').find((one) => one.id === id);
 	return type ? <Symptom key={id} type={type} /> : <Redirect href="/symptoms" />;
-}
-
-/** With `onlyPrepares` it shows nothing, and loads what a chart needs so that one opens at once. */
-export default function SymptomScreen({ onlyPrepares }) {
-	return onlyPrepares ? <ChartRecordsLoader /> : <RoutedSymptom />;
 }

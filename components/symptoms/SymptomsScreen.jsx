@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import { AfterPaint } from '@/components/ui/after-paint';
 import { AddButton, IconButton } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { lazyComponent } from '@/components/ui/lazy';
+import { lazyComponent, Preload } from '@/components/ui/lazy';
 import { Screen, ScreenList } from '@/components/ui/screen';
 import { useLogHistory } from '@/hooks/useLogHistory';
 import { useRecords } from '@/hooks/useRecords';
@@ -53,9 +52,7 @@ export default function SymptomsScreen() {
 				}
 			/>
 			<AddButton label={t('symptoms.form.new')} onPress={() => setSheet({})} />
-			<AfterPaint>
-				<LazySymptomScreen onlyPrepares />
-			</AfterPaint>
+			<Preload component={LazySymptomScreen} />
 			{sheet && <LazyLogSheet {...sheet} onClose={() => setSheet(null)} />}
 			{isEditingNames && <NamesSheet onClose={() => setEditingNames(false)} />}
 		</Screen>

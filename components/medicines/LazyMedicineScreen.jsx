@@ -1,0 +1,3 @@
+import { lazyComponent } from '@/components/ui/lazy';
+
+export const LazyMedicineScreen = lazyComponent(() => import('./MedicineScreen'));
