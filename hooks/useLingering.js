@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const SECOND_TAP_MS = 700;
+import { DOUBLE_TAP_MS } from '@/constants/touch';
 
 /**
  * `content`, and for a moment after it becomes null, what it last was. A card that was answered
@@ -12,7 +12,7 @@ export function useLingering(content) {
 	if (content && content !== last) setLast(content);
 	useEffect(() => {
 		if (content || !last) return;
-		const timer = setTimeout(() => setLast(null), SECOND_TAP_MS);
+		const timer = setTimeout(() => setLast(null), DOUBLE_TAP_MS);
 		return () => clearTimeout(timer);
 	}, [content, last]);
 	return content ?? last;

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import { Pressable } from 'react-native';
 
+import { DOUBLE_TAP_MS } from '@/constants/touch';
 import { cn } from '@/lib/cn';
 import { showFailure } from '@/store/messages';
 
-export const DOUBLE_TAP_MS = 600;
 const SAME_SPOT = 20;
 
 let lastPress = {};
