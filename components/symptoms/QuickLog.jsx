@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipWrap } from '@/components/ui/choice';
 import { useNow } from '@/hooks/useClock';
+import { useSteady } from '@/hooks/useSteady';
 import { useNameChoices } from '@/hooks/useSymptomNames';
 import { useWording } from '@/hooks/useWording';
 import { MINUTE_MS } from '@/lib/days';
@@ -23,6 +24,20 @@ const CHIP = 'min-h-14 grow basis-[8rem] px-2';
 // The scale closes by itself, so that a tap hours later cannot change this log in place of a new one.
 const OPEN_FOR_MS = 5 * MINUTE_MS;
 
+const SymptomChip = memo(function SymptomChip({ id, name, isOpen, onToggle }) {
+	const { t } = useWording();
+	return (
+		<Chip
+			label={name}
+			aria-label={t('symptoms.card.log', { name })}
+			aria-expanded={isOpen}
+			selected={isOpen}
+			className={CHIP}
+			onPress={() => onToggle(id)}
+		/>
+	);
+});
+
 /** Two taps make a log: a usual symptom, then its severity. Another number corrects that log. */
 export function QuickLog({ todaysLogs }) {
 	const { t } = useWording();
@@ -38,9 +53,9 @@ export function QuickLog({ todaysLogs }) {
 	const log = choice ? todaysLogs.find(({ id }) => id === opened.logId) : undefined;
 
 	// Resolving turns on Tap's guard, so that a double tap does not open the scale and close it.
-	async function toggle(one) {
-		setOpened(one === choice ? null : { key: choiceKey(one), at: now, logId: randomUUID() });
-	}
+	const toggle = useSteady(async (key) => {
+		setOpened(choice && key === opened.key ? null : { key, at: now, logId: randomUUID() });
+	});
 
 	async function rate(severity) {
 		const saved = await logSeverity({ id: opened.logId, choice, severity });
@@ -62,14 +77,12 @@ export function QuickLog({ todaysLogs }) {
 		<>
 			<ChipWrap>
 				{choices.map((one) => (
-					<Chip
+					<SymptomChip
 						key={choiceKey(one)}
-						label={one.name}
-						aria-label={t('symptoms.card.log', { name: one.name })}
-						aria-expanded={one === choice}
-						selected={one === choice}
-						className={CHIP}
-						onPress={() => toggle(one)}
+						id={choiceKey(one)}
+						name={one.name}
+						isOpen={one === choice}
+						onToggle={toggle}
 					/>
 				))}
 				<Chip

@@ -18,9 +18,9 @@ export function AfterPaint({ children }) {
 }
 
 /** For what a daily tap brings up: it is drawn unseen beforehand, so the tap has only to show it. */
-export function Standby({ isShown, children }) {
+export function Standby({ isShown, isExpected = true, children }) {
 	const hasPainted = useHasPainted();
-	if (!isShown && !hasPainted) return null;
+	if (!isShown && !(isExpected && hasPainted)) return null;
 	return (
 		<View aria-hidden={!isShown} style={isShown ? undefined : HIDDEN}>
 			{children}

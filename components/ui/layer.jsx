@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { PALETTES } from '@/constants/palette';
 import { SchemeContext } from '@/hooks/useColors';
 import { useConcealment } from '@/hooks/useConcealment';
+import { noteTouch } from '@/store/messages';
 import { useOverlays } from '@/store/overlays';
 import { lazyComponent } from './lazy';
-import { noteTouch } from './message-bar';
 
 const ConfirmDialog = lazyComponent(() => import('./confirm-dialog'));
 const LockScreen = lazyComponent(() => import('@/components/lock/LockScreen'));

@@ -1,34 +1,22 @@
-import { useState } from 'react';
-import { Dimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { dismissMessage, useMessage } from '@/store/messages';
+import { Standby } from './after-paint';
 import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
-const BAR_REACH = 220;
-let wasTouchedInCorner = false;
-
-/** Remembers whether the finger is where Undo would appear. */
-export function noteTouch({ nativeEvent }) {
-	const { pageX, pageY } = nativeEvent.changedTouches?.[0] ?? nativeEvent;
-	const { width, height } = Dimensions.get('window');
-	wasTouchedInCorner = pageX > width / 2 && pageY > height - BAR_REACH;
+async function undoAndDismiss() {
+	const { message } = useMessage.getState();
+	await message?.undo();
+	if (useMessage.getState().message === message) dismissMessage();
 }
 
-function Message({ text, undo, isError }) {
+function Message({ text, shownAt, canUndo, isError, isMirrored }) {
 	const { t } = useWording();
-	const [isMirrored] = useState(wasTouchedInCorner);
 	const direction = isMirrored ? 'flex-row-reverse' : 'flex-row';
-
-	async function undoAndDismiss() {
-		const undone = useMessage.getState().message;
-		await undo();
-		if (useMessage.getState().message === undone) dismissMessage();
-	}
-
 	return (
 		<View
 			className={cn(
@@ -46,24 +34,30 @@ function Message({ text, undo, isError }) {
 					tone={isError ? 'destructive' : 'success'}
 					size={20}
 				/>
-				<Text variant="small" className="flex-1">
+				{/* The key has the same words read out again. */}
+				<Text key={shownAt} variant="small" className="flex-1">
 					{text}
 				</Text>
 			</View>
 			<View className={direction}>
-				{undo && <Button variant="plain" label={t('common.undo')} onPress={undoAndDismiss} />}
+				{canUndo && <Button variant="plain" label={t('common.undo')} onPress={undoAndDismiss} />}
 				<IconButton icon="x" tone="muted" label={t('common.dismiss')} onPress={dismissMessage} />
 			</View>
 		</View>
 	);
 }
 
-/** Sits below the content and never over it. `since` hides a message that is older than its host. */
-export function MessageBar({ since = 0 }) {
-	const message = useMessage((state) => state.message);
+/**
+ * Sits below the content and never over it. `since` hides a message that is older than its host.
+ * With `isExpected`, it is drawn before there is one.
+ */
+export function MessageBar({ since = 0, isExpected = false }) {
+	const message = useMessage((state) => (state.message?.shownAt >= since ? state.message : null));
 	return (
 		<View aria-live="polite">
-			{message?.shownAt >= since && <Message key={message.shownAt} {...message} />}
+			<Standby isShown={Boolean(message)} isExpected={isExpected}>
+				<Message {...message} canUndo={!message || Boolean(message.undo)} />
+			</Standby>
 		</View>
 	);
 }

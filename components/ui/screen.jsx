@@ -15,17 +15,17 @@ const CONTENT = 'gap-3 px-4 pb-24 pt-1';
 
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-function ScreenMessages() {
+function ScreenMessages(props) {
 	const isFocused = useIsFocused();
 	const isCovered = useOverlays(({ openSheets }) => openSheets > 0);
-	return isFocused && !isCovered && <MessageBar />;
+	return isFocused && !isCovered && <MessageBar {...props} />;
 }
 
 /**
  * A route's frame: its heading, `actions` beside it, and the message bar. All but a tab get a back
  * button. Put a ScreenScroll or a ScreenList inside, then an AddButton if it has one.
  */
-export function Screen({ title, subtitle, isTab = false, actions, children }) {
+export function Screen({ title, subtitle, isTab = false, expectsMessages, actions, children }) {
 	const { t } = useWording();
 	const { top, bottom } = useSafeAreaInsets();
 	return (
@@ -61,7 +61,7 @@ export function Screen({ title, subtitle, isTab = false, actions, children }) {
 				{actions}
 			</View>
 			<KeyboardRoom>{children}</KeyboardRoom>
-			<ScreenMessages />
+			<ScreenMessages isExpected={expectsMessages} />
 		</View>
 	);
 }
