@@ -10,17 +10,16 @@ const SAME_SPOT = 20;
 
 let lastPress = {};
 
+// The clock may have been set back since.
+const isSoonAfter = (time) => Math.abs(Date.now() - time) < DOUBLE_TAP_MS;
+
 /** Whether a press is the echo of the one before it, on whatever control. */
 function isEcho(event) {
 	const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
 	const before = lastPress;
 	lastPress = { x, y, at: Date.now() };
 	// A key press has no place, or the corner's.
-	return (
-		x > 0 &&
-		lastPress.at - before.at < DOUBLE_TAP_MS &&
-		Math.hypot(x - before.x, y - before.y) < SAME_SPOT
-	);
+	return x > 0 && isSoonAfter(before.at) && Math.hypot(x - before.x, y - before.y) < SAME_SPOT;
 }
 
 /**
@@ -48,8 +47,7 @@ export function Tap({
 			return;
 		}
 		const pressedAt = Date.now();
-		if (guard.current.isBusy || Math.abs(pressedAt - guard.current.pressedAt) < DOUBLE_TAP_MS)
-			return;
+		if (guard.current.isBusy || isSoonAfter(guard.current.pressedAt)) return;
 		const result = onPress();
 		if (!result?.then) return;
 		guard.current = { isBusy: true, pressedAt };

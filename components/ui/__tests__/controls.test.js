@@ -64,7 +64,10 @@ test('every control has a role and a label', async () => {
 	expect(faults).toEqual([]);
 });
 
-test('the second half of a double tap does not confirm a delete', async () => {
+test.each([
+	['a moment later', () => wait(600)],
+	['after the clock was set back', () => jest.setSystemTime(Date.now() - 3_600_000)],
+])('a delete is confirmed by a tap %s, and not by half of a double tap', async (_, pause) => {
 	async function tapAt(name, pageX, pageY) {
 		fireEvent.press(await screen.findByRole('button', { name }), { nativeEvent: { pageX, pageY } });
 		await wait();
@@ -77,7 +80,7 @@ test('the second half of a double tap does not confirm a delete', async () => {
 	await tapAt('Delete', 204, 397);
 	expect(await readRecords('doctors')).toHaveLength(1);
 
-	await wait(600);
+	await pause();
 	await tapAt('Delete', 204, 397);
 	expect(await readRecords('doctors')).toHaveLength(0);
 });
