@@ -11,11 +11,10 @@ import { useNow } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useWording } from '@/hooks/useWording';
 import { lastDays } from '@/lib/days';
-import { sortedBy } from '@/lib/lists';
 import { adherenceOf } from '@/lib/medicines/adherence';
 import { isInUse, nearestStep } from '@/lib/medicines/steps';
 import { doseTitle, endText, percentText, scheduleText } from '@/lib/medicines/wording';
-import { nameKey } from '@/lib/text';
+import { byName } from '@/lib/records';
 import { AdherenceRow } from './AdherenceRow';
 import { LazyMedicineScreen } from './LazyMedicineScreen';
 import { MedicineSheet } from './LazyMedicineSheet';
@@ -47,7 +46,7 @@ function MedicineRow({ medicine, doses }) {
 
 export default function MedicinesScreen() {
 	const { t, today } = useWording();
-	const medicines = sortedBy(useRecords('medicines') ?? [], ({ name }) => nameKey(name));
+	const medicines = byName(useRecords('medicines'));
 	const doses = useRecords('doseEvents', lastDays(PERIOD_DAYS, today));
 	const [isAdding, setAdding] = useState(false);
 

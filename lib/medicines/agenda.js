@@ -1,6 +1,7 @@
 // What Today says about each dose. At most one dose of a medicine is ever due or overdue.
 import { DAY_MS, dayOf, HOUR_MS, shiftDay } from '@/lib/days';
 import { groupInto, sortedBy } from '@/lib/lists';
+import { byName } from '@/lib/records';
 import { dueTime, isAnswered, isMissed, isScheduled, placeOf, slotOf, takenAt } from './doseStatus';
 import { daysApart, isSpacedOut, nearestStep, stepsOf } from './steps';
 
@@ -61,7 +62,7 @@ export const countInLastDay = (taken, now) =>
 export function agendaOf(medicines, doses, now, held = new Map()) {
 	const today = dayOf(now);
 	const byMedicine = groupInto(doses, (dose) => dose.medicineId);
-	const entries = sortedBy(medicines, ({ name }) => name.toLowerCase()).flatMap((medicine) => {
+	const entries = byName(medicines).flatMap((medicine) => {
 		const own = byMedicine.get(medicine.id) ?? [];
 		const taken = takenDoses(own);
 		const scheduled = sortedBy(own.filter(isScheduled), (dose) => dose.scheduledAt);

@@ -132,6 +132,12 @@ describe('Today', () => {
 		expect((await statusesOn('2027-02-10')).slice(4)).toEqual(['pending', 'pending']);
 	});
 
+	test('medicines are in order of name, whatever their accents', async () => {
+		await launchWith(['Fer', 'Éther'].map((name) => medicineRecord({ id: name, name })));
+		const names = screen.getAllByText(/^(Fer|Éther)$/).map(({ props }) => props.children);
+		expect(names).toEqual(['Éther', 'Fer']);
+	});
+
 	test('a later dose is folded away, and asks before it is taken', async () => {
 		await launchWith(pair);
 		expect(button('Taken: Other 10 mg, 14:00')).toBeNull();
