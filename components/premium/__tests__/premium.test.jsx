@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { printToFileAsync } from 'expo-print';
 import { File, Paths } from 'expo-file-system';
 
@@ -15,6 +16,7 @@ import { model } from '@/testing/summarizer';
 
 jest.mock('@/services/billing', () => require('@/testing/billing'));
 jest.mock('@/services/summarizer', () => require('@/testing/summarizer'));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 beforeEach(() => {
@@ -235,6 +237,16 @@ describe('the Health Summary', () => {
 		await setAppState('background');
 		expect(model.signal.aborted).toBe(true);
 		expectText(/the app left the screen/);
+	});
+
+	test('the screen is kept on once the model writes', async () => {
+		await openWithPremium('/summary');
+		useKeepAwake.mockClear();
+		model.isSlow = true;
+		await press('7 days', 'radio');
+		expect(useKeepAwake).not.toHaveBeenCalled();
+		await press('Generate');
+		expect(useKeepAwake).toHaveBeenCalled();
 	});
 
 	test('a kill for low memory is reported once, at the next visit', async () => {
