@@ -45,4 +45,9 @@ test('a double tap answers one dose and moves no row', async ({ page }) => {
 	}
 	await expect(open).toHaveCount(2);
 	expect(await open.last().boundingBox()).toEqual(lastPlace);
+
+	// The keyboard passes over the spent buttons too.
+	await control(page, /^Edit: /).focus();
+	await page.keyboard.press('Tab');
+	await expect(control(page, /^Skipped: /).first()).toBeFocused();
 });

@@ -14,6 +14,12 @@ export function useLatestDoses(medicines) {
 	return useRecords('doseEvents', { from: lookBackFrom(medicines, today) }) ?? recent;
 }
 
+/** The same for one medicine, or none for one that is not saved yet. */
+export function useLatestDosesOf(medicine) {
+	const doses = useLatestDoses(medicine ? [medicine] : []) ?? [];
+	return doses.filter((dose) => dose.medicineId === medicine?.id);
+}
+
 /** One medicine's doses in a range of days; null while they load. */
 export function useDosesOf({ id }, range) {
 	const doses = useRecords('doseEvents', range);

@@ -1,11 +1,11 @@
 // The kinds of value that records are made of. Forms and backups are checked by the same ones.
 import { problem } from './problem';
+import { isRealDay } from './realDay';
 import * as z from './zod';
 
 export const NAME_LIMIT = 200;
 export const TEXT_LIMIT = 10_000;
 
-const DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
 const INSTANT =
 	/^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?)(?:Z|([+-]\d\d)(?::?(\d\d))?)$/;
 
@@ -13,16 +13,6 @@ const missingOr = (key, values) => ({
 	error: ({ input }) =>
 		input == null || input === '' ? problem('errors.required') : problem(key, values),
 });
-
-function isRealDay(text) {
-	const [, year, month, date] = DAY.exec(text) ?? [];
-	return (
-		year >= 1900 &&
-		month >= 1 &&
-		month <= 12 &&
-		new Date(Date.UTC(year, month - 1, date)).getUTCDate() === +date
-	);
-}
 
 /** Counts an emoji made of a surrogate pair as one character. */
 export const characterCount = (text) =>

@@ -59,7 +59,7 @@ function AnswerButtons({ name, other, isLeading, onAnswer }) {
 					variant={status !== 'taken' ? 'plain' : isLeading ? 'primary' : 'secondary'}
 					className={status === 'taken' && 'px-3'}
 					label={t(`doses.status.${status}`)}
-					aria-label={t('common.labelled', { label: t(`doses.status.${status}`), value: name })}
+					subject={name}
 					onPress={() => onAnswer(status)}
 				/>
 			))}

@@ -51,7 +51,7 @@ export function AsNeededRow({ medicine, doses, onOpen }) {
 					variant="secondary"
 					className="ml-auto px-3"
 					label={t('doses.log')}
-					aria-label={t('common.labelled', { label: t('doses.log'), value: title })}
+					subject={title}
 					onPress={log}
 				/>
 			</View>

@@ -10,7 +10,7 @@ import { DoseSheets } from './DoseSheets';
 
 export function DayDoses({ day }) {
 	const { t, format, today } = useWording();
-	const medicines = indexById(useRecords('medicines') ?? []);
+	const medicines = indexById(useRecords('medicines'));
 	const stored = useRecords('doseEvents', { from: day, to: day }) ?? [];
 	const doses = stored.filter((dose) => medicines.has(dose.medicineId));
 	const [sheet, setSheet] = useState(null);

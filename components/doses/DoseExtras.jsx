@@ -26,7 +26,7 @@ export function DoseExtras({ entry, onOpen }) {
 			variant="plain"
 			className="-ml-2"
 			label={label}
-			aria-label={t('common.labelled', { label, value: doseName(entry, wording) })}
+			subject={doseName(entry, wording)}
 			onPress={() => onOpen({ kind, medicine, dose })}
 		/>
 	);

@@ -3,6 +3,7 @@ import { useNow } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { isScheduled, takenAt } from '@/lib/medicines/doseStatus';
 import { instantText, shownStatus, whenText } from '@/lib/medicines/wording';
+import { joined } from '@/lib/records';
 import { DoseStatus } from './DoseStatus';
 
 /** A dose as it is recorded, which opens for correction. `lead` begins its first line of detail. */
@@ -26,7 +27,7 @@ export function DoseRecordRow({ dose, title, lead, ...row }) {
 			title={title}
 			aside={<DoseStatus status={status} />}
 			details={[
-				notes.filter(Boolean).join(' · '),
+				joined(...notes),
 				dose.skipReason,
 				movedFrom &&
 					t('doses.move.from', { when: whenText(movedFrom.day, movedFrom.slot, wording) }),

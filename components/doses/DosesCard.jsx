@@ -10,7 +10,7 @@ import { DoseAgenda } from './DoseAgenda';
 
 export function DosesCard() {
 	const { t } = useWording();
-	const medicines = useRecords('medicines') ?? [];
+	const medicines = useRecords('medicines');
 	const [isAdding, setAdding] = useState(false);
 	return (
 		<TitledCard title={t('doses.title')} icon="plus-square">

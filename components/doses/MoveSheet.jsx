@@ -3,7 +3,7 @@ import { Bound, FormSheet } from '@/components/ui/form';
 import { Text } from '@/components/ui/text';
 import { TimeField } from '@/components/ui/time-field';
 import { useNow } from '@/hooks/useClock';
-import { useLatestDoses } from '@/hooks/useDoses';
+import { useLatestDosesOf } from '@/hooks/useDoses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWording } from '@/hooks/useWording';
 import { slotOf } from '@/lib/medicines/doseStatus';
@@ -18,9 +18,7 @@ const SCHEMA = moveFormSchema(isFuture);
 export default function MoveSheet({ medicine, dose, onClose }) {
 	const wording = useWording();
 	const { t } = wording;
-	const doses = (useLatestDoses([medicine]) ?? []).filter(
-		({ medicineId }) => medicineId === medicine.id,
-	);
+	const doses = useLatestDosesOf(medicine);
 	const limits = moveLimits(medicine, dose, doses, useNow());
 	const day = dose.day > limits.min ? dose.day : limits.min;
 	const form = useSchemaForm(SCHEMA, { day, slot: slotOf(dose) });

@@ -1,5 +1,5 @@
 import { Bound, FormSheet } from '@/components/ui/form';
-import { useLatestDoses } from '@/hooks/useDoses';
+import { useLatestDosesOf } from '@/hooks/useDoses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWording } from '@/hooks/useWording';
 import { lastSites, takenDoses } from '@/lib/medicines/agenda';
@@ -12,9 +12,7 @@ import { SiteField } from './SiteField';
 export default function SiteSheet({ medicine, dose, onClose }) {
 	const wording = useWording();
 	const form = useSchemaForm(siteFormSchema, { site: dose.site ?? null });
-	const others = (useLatestDoses([medicine]) ?? []).filter(
-		({ id, medicineId }) => medicineId === medicine.id && id !== dose.id,
-	);
+	const others = useLatestDosesOf(medicine).filter(({ id }) => id !== dose.id);
 	const sites = lastSites(takenDoses(others));
 	const save = async ({ site }) =>
 		showUndoable(wording.t('doses.saved'), await setDoseSite(dose, site));

@@ -82,10 +82,7 @@ export function TimeGroup({ group, onHold, onOpen }) {
 							icon="check"
 							variant={isLeading ? 'primary' : 'secondary'}
 							label={t('doses.allTaken')}
-							aria-label={t('common.labelled', {
-								label: t('doses.allTaken'),
-								value: namesOf(open, wording),
-							})}
+							subject={namesOf(open, wording)}
 							onPress={() => answer(open, 'taken')}
 						/>
 					</AnswerSpot>

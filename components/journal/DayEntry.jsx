@@ -9,8 +9,8 @@ import { EntryHead, EntryTags } from './EntryParts';
 
 /** An entry in full, to be read. */
 export function DayEntry({ entry, onEdit, onAsk }) {
-	const { t } = useWording();
-	const time = useWording().format.time(entryTime(entry));
+	const { t, format } = useWording();
+	const time = format.time(entryTime(entry));
 	const text = entry.text.trim();
 	return (
 		<Card className="gap-2 pb-1">

@@ -14,9 +14,10 @@ import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { useRecords } from '@/hooks/useRecords';
 import { useWording } from '@/hooks/useWording';
-import { dayOf, localDate, shiftDay, weekdayOf } from '@/lib/days';
+import { shiftDay, weekdayOf } from '@/lib/days';
 import { capitalised } from '@/lib/format';
 import { oldestFirst } from '@/lib/journal/entries';
+import { isRealDay } from '@/schemas/realDay';
 import { announce } from '@/services/screenReader';
 import { DayEntry } from './DayEntry';
 import { DraftRows } from './DraftRows';
@@ -70,6 +71,5 @@ function DayPage({ day }) {
 /** What happened on one day: its entries, doses, symptoms and care. */
 export default function DayScreen() {
 	const { day } = useLocalSearchParams();
-	const isRealDay = /^\d{4}-\d\d-\d\d$/.test(day) && dayOf(localDate(day)) === day;
-	return isRealDay ? <DayPage day={day} /> : <Redirect href="/journal" />;
+	return isRealDay(day) ? <DayPage day={day} /> : <Redirect href="/journal" />;
 }

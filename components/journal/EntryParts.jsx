@@ -7,6 +7,7 @@ import { entryTime } from '@/lib/journal/entries';
 import { highlighted } from '@/lib/journal/excerpt';
 import { uniqueTags } from '@/lib/journal/tags';
 import { moodWord } from '@/lib/journal/wording';
+import { joined } from '@/lib/records';
 import { MoodFace } from './MoodFace';
 
 /** Text in which the search's `words` are bold on a fill. */
@@ -45,7 +46,7 @@ export function EntryHead({ entry }) {
 			<View className="flex-1">
 				{mood != null && <Text variant="strong">{moodWord(mood, t)}</Text>}
 				<Text variant="small" tone="muted">
-					{details.filter(Boolean).join(' · ')}
+					{joined(...details)}
 				</Text>
 			</View>
 		</View>

@@ -120,7 +120,7 @@ export function RecordsLoader() {
 
 export default function MedicineScreen() {
 	const { id } = useLocalSearchParams();
-	const medicine = useRecords('medicines')?.find((stored) => stored.id === id);
+	const medicine = useRecords('medicines').find((stored) => stored.id === id);
 	const isGone = !medicine;
 	useEffect(() => {
 		if (isGone) router.dismissTo('/medicines');

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Card, Separator } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/useClock';
-import { useLatestDoses } from '@/hooks/useDoses';
+import { useLatestDosesOf } from '@/hooks/useDoses';
 import { useWording } from '@/hooks/useWording';
 import { canBeMoved, lastSites, takenDoses } from '@/lib/medicines/agenda';
 import { isAsNeeded, isInUse, nearestStep, stepsOf } from '@/lib/medicines/steps';
@@ -18,14 +18,13 @@ import {
 	lastTakenText,
 	scheduleText,
 } from '@/lib/medicines/wording';
+import { joined } from '@/lib/records';
 
 /** The plan from its current step on, and where the medicine stands in it. */
 export function PlanCard({ medicine, onOpen }) {
 	const wording = useWording();
 	const { t, today } = wording;
-	const doses = (useLatestDoses([medicine]) ?? []).filter(
-		(dose) => dose.medicineId === medicine.id,
-	);
+	const doses = useLatestDosesOf(medicine);
 	const next = nextDose(doses, useNow());
 	const taken = takenDoses(doses);
 	const sites = lastSites(taken);
@@ -43,9 +42,7 @@ export function PlanCard({ medicine, onOpen }) {
 			{!isUsed && <Badge icon="pause-circle" label={endText(medicine, wording)} />}
 			{steps.slice(steps.indexOf(current)).map((step) => (
 				<View key={step.startDate}>
-					<Text variant="strong">
-						{[step.dose, t(`medicines.forms.${medicine.form}`)].filter(Boolean).join(' · ')}
-					</Text>
+					<Text variant="strong">{joined(step.dose, t(`medicines.forms.${medicine.form}`))}</Text>
 					<Text>{scheduleText(step, wording)}</Text>
 					<Text variant="small" tone="muted">
 						{datesText(step, wording)}

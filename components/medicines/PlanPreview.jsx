@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/useClock';
-import { useLatestDoses } from '@/hooks/useDoses';
+import { useLatestDosesOf } from '@/hooks/useDoses';
 import { useWording } from '@/hooks/useWording';
 import { capitalised } from '@/lib/format';
 import { isScheduled } from '@/lib/medicines/doseStatus';
@@ -19,9 +19,7 @@ export function PlanPreview({ medicine }) {
 	const { t, format } = wording;
 	const now = useNow();
 	const entered = useWatch({ name: 'steps' });
-	const doses = (useLatestDoses(medicine ? [medicine] : []) ?? []).filter(
-		(dose) => dose.medicineId === medicine?.id && isScheduled(dose),
-	);
+	const doses = useLatestDosesOf(medicine).filter(isScheduled);
 	// The dates can be shown before an amount has been typed.
 	const { data: steps } = planFormSchema(format.decimalMark()).safeParse(
 		entered.map((step) => ({ ...step, dose: step.dose?.trim() || '…' })),

@@ -11,8 +11,8 @@ import { showFailure } from '@/store/messages';
 import { buyPlan, readOffer } from '@/store/premium';
 
 function Plan({ product: { id, price, currency } }) {
-	const { t } = useWording();
-	const { locale } = useWording().format;
+	const { t, format } = useWording();
+	const { locale } = format;
 	const name = t(`premium.plans.${id}.name`);
 	const terms = t(`premium.plans.${id}.terms`, {
 		price: price.toLocaleString(locale, { style: 'currency', currency }),

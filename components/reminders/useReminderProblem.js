@@ -15,7 +15,7 @@ export function useReminderProblem() {
 	const { status, isExact } = usePermission();
 	const hasRefused = useDeviceValue('hasRefusedReminders');
 	const hasFailed = useReminders((state) => state.hasFailed);
-	const hasDoseReminders = useRecords('medicines')?.some(isReminded);
+	const hasDoseReminders = useRecords('medicines').some(isReminded);
 
 	const inSettings = reminders.capabilities.opensSettings
 		? { remedy: t('reminders.remedies.settings'), mend: reminders.openSettings }

@@ -7,10 +7,10 @@ import { Severity } from './Severity';
 
 /** One log, which a tap opens. Among logs of one type, `byDate` titles it by its time instead. */
 export function LogRow({ log, byDate, shownDay, onOpen, className }) {
-	const { t } = useWording();
+	const { t, format } = useWording();
 	const name = useNames('symptomTypes').get(log.symptomTypeId);
 	const context = { today: useToday(), shownDay, triggerNames: useNames('triggers') };
-	const [when, ...rest] = logLines(log, context, { t, format: useWording().format });
+	const [when, ...rest] = logLines(log, context, { t, format });
 	const spoken = [t('symptoms.log.spoken', { name, severity: log.severity }), when, ...rest];
 	return (
 		<Row

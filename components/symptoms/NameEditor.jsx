@@ -14,10 +14,6 @@ import { NameEntry } from './NameEntry';
 function NameRow({ collection, record: { id, name, archived } }) {
 	const { t } = useWording();
 	const [isRenaming, setRenaming] = useState(false);
-	const action = (key) => ({
-		label: t(key),
-		'aria-label': t('common.labelled', { label: t(key), value: name }),
-	});
 
 	async function renameTo(newName) {
 		const isRenamed = await rename(collection, id, newName);
@@ -48,12 +44,14 @@ function NameRow({ collection, record: { id, name, archived } }) {
 			</View>
 			<Button
 				variant="plain"
-				{...action('symptoms.names.rename')}
+				label={t('symptoms.names.rename')}
+				subject={name}
 				onPress={() => setRenaming(true)}
 			/>
 			<Button
 				variant="plain"
-				{...action(archived ? 'symptoms.names.restore' : 'symptoms.names.archive')}
+				label={t(archived ? 'symptoms.names.restore' : 'symptoms.names.archive')}
+				subject={name}
 				onPress={() => setArchived(collection, id, !archived)}
 			/>
 		</View>

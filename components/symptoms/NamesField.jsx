@@ -65,10 +65,7 @@ export function NamesField({ collection, single, value, onChange, ...field }) {
 					<Button
 						variant="plain"
 						label={t('symptoms.names.more')}
-						aria-label={t('common.labelled', {
-							label: t('symptoms.names.more'),
-							value: field.label,
-						})}
+						subject={field.label}
 						onPress={() => setShowsAll(true)}
 					/>
 				)}

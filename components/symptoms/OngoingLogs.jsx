@@ -25,10 +25,6 @@ function Answered({ label }) {
 
 function OngoingLog({ log, name, today, onEnd }) {
 	const { t, format } = useWording();
-	const action = (key) => ({
-		label: t(key),
-		'aria-label': t('common.labelled', { label: t(key), value: name }),
-	});
 
 	async function confirm() {
 		const saved = await confirmOngoing(log);
@@ -58,7 +54,8 @@ function OngoingLog({ log, name, today, onEnd }) {
 					<Button
 						variant="secondary"
 						className={HALF}
-						{...action('symptoms.ongoing.still')}
+						label={t('symptoms.ongoing.still')}
+						subject={name}
 						onPress={confirm}
 					/>
 				)}
@@ -66,7 +63,8 @@ function OngoingLog({ log, name, today, onEnd }) {
 					<Button
 						variant="outline"
 						className={HALF}
-						{...action('symptoms.ongoing.end')}
+						label={t('symptoms.ongoing.end')}
+						subject={name}
 						onPress={end}
 					/>
 				)}

@@ -17,8 +17,8 @@ import { LogRow } from './LogRow';
 
 /** The chart's selected day or week, with buttons that step to the next one. */
 export function SelectionDetails({ chart, selection, onSelectDay, onOpenLog }) {
-	const { t } = useWording();
-	const { title, reading } = selectionText(chart, selection, { t, format: useWording().format });
+	const { t, format } = useWording();
+	const { title, reading } = selectionText(chart, selection, { t, format });
 	const { from, to } = selection;
 	const isDay = unitOf(chart.range) === 'day';
 	const triggerNames = useNames('triggers');

@@ -40,11 +40,11 @@ function CourseField({ onChange, ...field }) {
 
 /** Edits `log`, or makes a new one, of `symptomTypeId` when that is given. */
 export default function SymptomLogSheet({ log, symptomTypeId, onClose }) {
-	const { t } = useWording();
+	const { t, format } = useWording();
 	const now = useNow();
 	const names = useNames('symptomTypes');
 	const form = useSchemaForm(
-		logFormSchema({ log, now, decimalMark: useWording().format.decimalMark() }),
+		logFormSchema({ log, now, decimalMark: format.decimalMark() }),
 		logFormValues({ log, symptomTypeId }, now),
 	);
 

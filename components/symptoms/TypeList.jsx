@@ -20,8 +20,8 @@ import { dayText } from '@/lib/symptoms/wording';
 const TREND_DAYS = 14;
 
 function TypeRow({ type, status, range, points }) {
-	const { t } = useWording();
-	const trend = figuresText(severityFigures(points), range, { t, format: useWording().format });
+	const { t, format } = useWording();
+	const trend = figuresText(severityFigures(points), range, { t, format });
 	return (
 		<Tap
 			href={`/symptoms/${encodeURIComponent(type.id)}`}

@@ -1,5 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
+import { LazyEntrySheet } from '@/components/journal/LazyEntrySheet';
+import { LazyLogSheet } from '@/components/symptoms/LazyLogSheet';
 import { AddButton } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { lazyComponent } from '@/components/ui/lazy';
@@ -7,14 +9,8 @@ import { Row } from '@/components/ui/row';
 import { useWording } from '@/hooks/useWording';
 
 const SHEETS = {
-	journal: {
-		icon: 'edit-3',
-		Sheet: lazyComponent(() => import('@/components/journal/EntrySheet')),
-	},
-	symptom: {
-		icon: 'activity',
-		Sheet: lazyComponent(() => import('@/components/symptoms/SymptomLogSheet')),
-	},
+	journal: { icon: 'edit-3', Sheet: LazyEntrySheet },
+	symptom: { icon: 'activity', Sheet: LazyLogSheet },
 	episode: {
 		icon: 'flag',
 		Sheet: lazyComponent(() => import('@/components/episodes/EpisodeSheet')),

@@ -10,16 +10,15 @@ import { ReminderPrompts } from '@/components/reminders/ReminderPrompts';
 import { SymptomsCard } from '@/components/symptoms/SymptomsCard';
 import { AfterPaint } from '@/components/ui/after-paint';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
-import { useToday } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
 import { useWording } from '@/hooks/useWording';
 import { capitalised } from '@/lib/format';
 import { QuickAdd, QuickAddButton } from './QuickAdd';
 
 export function TodayScreen() {
-	const { t } = useWording();
+	const { t, format, today } = useWording();
 	const { displayName } = useProfile();
-	const date = capitalised(useWording().format.longDay(useToday()));
+	const date = capitalised(format.longDay(today));
 	const [shown, show] = useState(null);
 	return (
 		<Screen

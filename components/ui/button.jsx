@@ -1,5 +1,6 @@
 import { cva } from 'class-variance-authority';
 
+import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { Icon } from './icon';
 import { Tap } from './tap';
@@ -25,10 +26,17 @@ const buttonClasses = cva(
 
 const TONES = { primary: 'on-primary', danger: 'destructive', destructive: 'on-destructive' };
 
-export function Button({ label, icon, variant = 'primary', large, className, ...props }) {
+/** `subject` is spoken after the label, where each row has a button like it. */
+export function Button({ label, subject, icon, variant = 'primary', large, className, ...props }) {
+	const { t } = useWording();
+	const spoken = subject ? t('common.labelled', { label, value: subject }) : label;
 	const tone = TONES[variant] ?? 'tint';
 	return (
-		<Tap aria-label={label} className={cn(buttonClasses({ variant, large }), className)} {...props}>
+		<Tap
+			aria-label={spoken}
+			className={cn(buttonClasses({ variant, large }), className)}
+			{...props}
+		>
 			{icon && <Icon name={icon} tone={tone} size={20} />}
 			<Text variant="strong" tone={tone} className="shrink text-center">
 				{label}

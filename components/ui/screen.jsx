@@ -13,7 +13,7 @@ import { Heading, Text } from './text';
 // The bottom padding lets the last row scroll clear of the add button.
 const CONTENT = 'gap-3 px-4 pb-24 pt-1';
 
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 function ScreenMessages(props) {
 	const isFocused = useIsFocused();

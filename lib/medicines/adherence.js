@@ -1,7 +1,5 @@
 import { isAnswered, isScheduled, statusAt } from './doseStatus';
 
-export { isMissed } from './doseStatus';
-
 /**
  * `{ taken, skipped, missed, notRecorded, percent }` of some doses at `now`. `notRecorded` is the
  * part of `missed` that nobody confirmed. `percent` is null when no dose is settled. As-needed

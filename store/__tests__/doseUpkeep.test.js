@@ -141,6 +141,21 @@ describe('storage', () => {
 		expect(onRead.mock.calls.filter(([key]) => key.includes('doseEvents'))).toEqual([]);
 	});
 
+	test('an answer catches up its own medicine, and the next refresh the others', async () => {
+		await startAt('2027-02-01T07:00');
+		const [answered, other] = [await addPlan(step()), await addPlan(step())];
+		const ofMedicine = async ({ id }) =>
+			(await storedDoses({ to: '2027-03-31' })).filter((dose) => dose.medicineId === id);
+		const tenth = (await ofMedicine(answered))[9];
+		jest.setSystemTime(new Date('2027-04-01T09:00'));
+
+		await answerDoses([tenth], 'taken');
+		const statuses = (await ofMedicine(answered)).map((dose) => dose.status);
+		expect(statuses).toEqual(Array(59).fill('missed').fill('taken', 9, 10));
+		await refreshDoses();
+		expect((await ofMedicine(other)).map((dose) => dose.status)).toEqual(Array(59).fill('missed'));
+	});
+
 	test.each([
 		['doseEvents/2027-02', { to: '2027-02-28' }, 0],
 		['medicines', { from: '2027-02-24' }, 0],
