@@ -21,6 +21,8 @@ export function timeOf(instant) {
 	return clockTime(date.getHours(), date.getMinutes());
 }
 
+export const dayAndTime = (instant) => ({ day: dayOf(instant), time: timeOf(instant) });
+
 /** When the local clock shows this time on this day. A skipped time moves on; a repeated one is the first. */
 export function localDate(day, time = '12:00') {
 	return new Date(

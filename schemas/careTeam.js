@@ -36,7 +36,12 @@ const appointment = {
 	status: oneOf(APPOINTMENT_STATUSES),
 };
 
-export const appointmentSchema = record({ ...appointment, at: instant, day: optional(day) });
+export const appointmentSchema = record({
+	...appointment,
+	at: instant,
+	day: optional(day),
+	time: optional(time),
+});
 export const appointmentForm = z.object({
 	...appointment,
 	day,

@@ -88,6 +88,8 @@ export const doseEventSchema = record({
 	actedAt: optional(instant),
 	/** The local day of taking, where that is not `day`. */
 	takenOn: optional(day),
+	/** The local clock time of taking. */
+	takenTime: optional(time),
 	/** Its time had passed when the medicine was added, so it counts only if answered. */
 	offered: optional(flag),
 	/** The place in the plan that a moved dose fills. */

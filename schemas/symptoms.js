@@ -9,6 +9,7 @@ import {
 	optionalText,
 	record,
 	requiredText,
+	time,
 	wholeNumber,
 } from './fields';
 
@@ -38,6 +39,7 @@ export const symptomLogSchema = record({
 	severity,
 	startedAt: instant,
 	day: optional(day),
+	time: optional(time),
 	/** The last day that it covers, when that is not `day`. While ongoing, the last one confirmed. */
 	lastDay: optional(day),
 	ongoing: optional(flag),

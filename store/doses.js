@@ -1,6 +1,6 @@
 import { dayOf, instantAt } from '@/lib/days';
 import { indexById } from '@/lib/lists';
-import { isAnswered, placeOf, withAnswer } from '@/lib/medicines/doseStatus';
+import { isAnswered, placeOf, plannedLocally, withAnswer } from '@/lib/medicines/doseStatus';
 import { nearestStep } from '@/lib/medicines/steps';
 import { useClock } from './clock';
 import { onCommit, transact } from './data';
@@ -62,8 +62,11 @@ function changeDoses(doses, change) {
  */
 export const answerDoses = (doses, status, { onTime = false } = {}) =>
 	changeDoses(doses, (dose, now) => {
-		const at = onTime && status === 'taken' ? dose.scheduledAt : now;
-		return !isAnswered(dose) && withAnswer(dose, { status, at });
+		const when =
+			onTime && status === 'taken'
+				? { at: dose.scheduledAt, local: plannedLocally(dose) }
+				: { at: now };
+		return !isAnswered(dose) && withAnswer(dose, { status, ...when });
 	});
 
 /** Puts doses back as one of the other actions found them. */
@@ -72,7 +75,7 @@ export function restoreDoses(earlier) {
 	return changeDoses(earlier, ({ id }) => byId.get(id));
 }
 
-/** Sets a dose's `{ status, at, skipReason, site }`, whatever its answer was. */
+/** Sets a dose's `{ status, at, local, skipReason, site }`, whatever its answer was. */
 export const correctDose = (dose, answer) =>
 	changeDoses([dose], (stored, now) => withAnswer(stored, { at: now, ...answer }));
 

@@ -1,5 +1,5 @@
 // Symptom logs and "No symptoms" marks. An action that can be undone resolves with `{ undo }`.
-import { dayOf } from '@/lib/days';
+import { dayAndTime, dayOf } from '@/lib/days';
 import { isSuggestion } from '@/lib/symptoms/names';
 import { confirmedLog, endedLog, isConfirmedOn } from '@/lib/symptoms/timing';
 import { removeRecord, saveRecord, transact } from './data';
@@ -29,7 +29,13 @@ export async function logSeverity({ id, choice, severity }) {
 		const type = isSuggestion(choice)
 			? await addNameIn(transaction, 'symptomTypes', choice.name)
 			: choice;
-		const fresh = { id, symptomTypeId: type.id, startedAt: now.toISOString(), day, triggerIds: [] };
+		const fresh = {
+			id,
+			symptomTypeId: type.id,
+			startedAt: now.toISOString(),
+			...dayAndTime(now),
+			triggerIds: [],
+		};
 		put('symptomLogs', { ...(existing ?? fresh), severity });
 	});
 	return { undo: () => removeRecord('symptomLogs', id) };

@@ -21,7 +21,6 @@ import { showMessage } from '@/store/messages';
 import { isFuture, showUndoable } from './answers';
 import { SiteField } from './SiteField';
 
-const SCHEMA = doseFormSchema(isFuture);
 const ANSWERS = ['taken', 'skipped', 'missed', 'pending'];
 
 /** Corrects a dose. Without `dose`, it logs an as-needed one at a chosen time. */
@@ -29,7 +28,13 @@ export default function DoseSheet({ medicine, dose, onClose }) {
 	const wording = useWording();
 	const { t, today } = wording;
 	const initial = doseValues(dose, useNow());
-	const form = useSchemaForm(SCHEMA, initial);
+	// After a flight west, the time recorded may be one that the clock here has yet to show.
+	const isRecorded = (day, time) =>
+		dose?.status === 'taken' && day === initial.day && time === initial.time;
+	const form = useSchemaForm(
+		doseFormSchema((day, time) => !isRecorded(day, time) && isFuture(day, time)),
+		initial,
+	);
 	const status = useWatch({ control: form.control, name: 'status' });
 	const isPlanned = Boolean(dose) && isScheduled(dose);
 	const options = ANSWERS.map((value) => ({
@@ -39,8 +44,10 @@ export default function DoseSheet({ medicine, dose, onClose }) {
 	}));
 
 	async function save({ day, time, ...answer }) {
-		const isSameTime = dose?.status === 'taken' && day === initial.day && time === initial.time;
-		if (answer.status === 'taken') answer.at = (isSameTime && dose.actedAt) || localDate(day, time);
+		if (answer.status === 'taken') {
+			answer.at = (isRecorded(day, time) && dose.actedAt) || localDate(day, time);
+			answer.local = { day, time };
+		}
 		if (dose) return showUndoable(t('doses.saved'), await correctDose(dose, answer));
 		const { id } = await logAsNeededDose(medicine, answer);
 		showMessage(t('doses.saved'), { undo: () => removeRecord('doseEvents', id) });

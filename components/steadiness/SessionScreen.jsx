@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { LONGEST_MS, MODES } from '@/constants/steadiness';
 import { useTouchSamples } from '@/hooks/useTouchSamples';
 import { useWording } from '@/hooks/useWording';
-import { dayOf } from '@/lib/days';
+import { dayAndTime } from '@/lib/days';
 import { judgeAttempt } from '@/lib/steadiness/score';
 import { confirmByTouch } from '@/services/haptics';
 import { announce } from '@/services/screenReader';
@@ -43,7 +43,7 @@ function Session({ mode }) {
 			const { rejection, ...figures } = judgeAttempt({ mode, ...ended });
 			if (rejection) return setOutcome({ rejection });
 			const now = new Date();
-			setOutcome({ result: { ...figures, mode, at: now.toISOString(), day: dayOf(now) } });
+			setOutcome({ result: { ...figures, mode, at: now.toISOString(), ...dayAndTime(now) } });
 			confirmByTouch();
 			announce(t('steadiness.scoreIs', { score: figures.score }));
 		},

@@ -13,20 +13,21 @@ import { MODES } from '@/constants/steadiness';
 import { useChartRange } from '@/hooks/useChartRange';
 import { useHistory } from '@/hooks/useRecords';
 import { useWording } from '@/hooks/useWording';
+import { timeOf } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
 import { joined } from '@/lib/records';
 import { HistoryChart } from './HistoryChart';
 
 const MODE_ICONS = { hold: 'target', spiral: 'rotate-cw' };
 
-function SessionRow({ record: { mode, hand, score, day, at, note }, onPress }) {
+function SessionRow({ record: { mode, hand, score, day, time, at, note }, onPress }) {
 	const { t, format } = useWording();
 	return (
 		<Row
 			title={t('steadiness.scoreIs', { score: format.number(score, 0) })}
 			details={[
 				joined(t(`steadiness.modes.${mode}.name`), t(`steadiness.hands.${hand}`)),
-				`${format.day(day)}, ${format.timeAt(at)}`,
+				`${format.day(day)}, ${format.time(time ?? timeOf(at))}`,
 			]}
 			onPress={onPress}
 		>

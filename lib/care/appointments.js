@@ -1,4 +1,4 @@
-import { dayOf, daysBetween, instantAt, timeOf } from '../days';
+import { dayAndTime, dayOf, daysBetween, instantAt, timeOf } from '../days';
 import { capitalised } from '../format';
 import { sortedBy } from '../lists';
 
@@ -34,17 +34,16 @@ export function appointmentSections(appointments, now) {
 	];
 }
 
-/** Its `{ day, time }`. An open one is read by the clock here; a closed one keeps its stored day. */
-export const dayAndTimeOf = ({ at, day, status }) => ({
-	day: status === 'upcoming' ? dayOf(at) : day,
-	time: timeOf(at),
-});
+/** Its `{ day, time }`. An open one is read by the clock here; a closed one keeps what is stored. */
+export const dayAndTimeOf = ({ at, day, time, status }) =>
+	status === 'upcoming' ? dayAndTime(at) : { day, time: time ?? timeOf(at) };
 
-/** The `{ at, day }` to store for a chosen day and time: the old ones, if neither was changed. */
+/** The `{ at, day, time }` to store for a chosen day and time: the old ones, if neither was changed. */
 export function scheduleOf({ day, time }, stored) {
 	const shown = stored && dayAndTimeOf(stored);
-	if (shown?.day === day && shown.time === time) return { at: stored.at, day: stored.day };
-	return { at: instantAt(day, time), day };
+	if (shown?.day === day && shown.time === time)
+		return { at: stored.at, day: stored.day, time: stored.time };
+	return { at: instantAt(day, time), day, time };
 }
 
 /** Noting how a past appointment went closes it. */

@@ -1,4 +1,4 @@
-import { dayOf, MINUTE_MS, timeOf } from '@/lib/days';
+import { dayAndTime, MINUTE_MS, timeOf } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
 
 export const MOODS = [1, 2, 3, 4, 5];
@@ -20,8 +20,7 @@ export const openCheckIn = (entries, now) =>
 
 export const newCheckIn = (now) => ({
 	createdAt: now.toISOString(),
-	day: dayOf(now),
-	time: timeOf(now),
+	...dayAndTime(now),
 	text: '',
 	tags: [],
 	checkIn: true,

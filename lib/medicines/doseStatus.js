@@ -1,4 +1,4 @@
-import { dayOf, HOUR_MS, timeOf } from '@/lib/days';
+import { dayAndTime, dayOf, HOUR_MS, timeOf } from '@/lib/days';
 
 export const MISSED_AFTER_MS = 12 * HOUR_MS;
 
@@ -36,10 +36,21 @@ export const hasLapsed = (dose, now) =>
 
 export const takenAt = (dose) => dose.actedAt ?? dose.scheduledAt;
 
-/** The dose with this answer, given at the instant `at`. `pending` takes an answer back. */
-export function withAnswer(dose, { status, at, skipReason, site }) {
+/** The `{ day, time }` of taking, by the clock of the place where it was taken if that is known. */
+export const takenLocally = (dose) =>
+	dose.takenTime
+		? { day: dose.takenOn ?? dose.day, time: dose.takenTime }
+		: dayAndTime(takenAt(dose));
+
+export const plannedLocally = (dose) => ({ day: dose.day, time: slotOf(dose) });
+
+/**
+ * The dose with this answer, given at the instant `at`, when the clock showed `local`. `pending`
+ * takes an answer back.
+ */
+export function withAnswer(dose, { status, at, local = dayAndTime(at), skipReason, site }) {
 	const isTaken = status === 'taken';
-	const actedOn = isTaken ? dayOf(at) : undefined;
+	const actedOn = isTaken ? local.day : undefined;
 	const day = isScheduled(dose) ? dose.day : actedOn;
 	return {
 		...dose,
@@ -47,6 +58,7 @@ export function withAnswer(dose, { status, at, skipReason, site }) {
 		status,
 		actedAt: status === 'pending' ? undefined : new Date(at).toISOString(),
 		takenOn: actedOn === day ? undefined : actedOn,
+		takenTime: isTaken ? local.time : undefined,
 		skipReason: status === 'skipped' ? skipReason : undefined,
 		site: isTaken ? site : undefined,
 	};

@@ -1,6 +1,6 @@
 // The starting values of the forms. The medicine form holds an interval as text and a unit.
-import { clockTime, dayOf, shiftDay, timeOf } from '@/lib/days';
-import { dueTime, isAnswered, takenAt } from './doseStatus';
+import { clockTime, dayAndTime, localDate, shiftDay } from '@/lib/days';
+import { isAnswered, plannedLocally, takenLocally } from './doseStatus';
 import { editableSteps } from './revisePlan';
 
 const FIRST_TIME = '08:00';
@@ -43,14 +43,17 @@ export function anotherTime(times) {
 	return [...USUAL_TIMES, ...hours].find((time) => !times.includes(time)) ?? FIRST_TIME;
 }
 
-/** The dose form's values. The time starts as the one recorded, or as planned if that has passed. */
+/** The time recorded, or the planned one if that has passed. */
+function likelyTaking(dose, now) {
+	if (dose?.status === 'taken') return takenLocally(dose);
+	const planned = dose?.scheduledAt && plannedLocally(dose);
+	return planned && localDate(planned.day, planned.time) < now ? planned : dayAndTime(now);
+}
+
 export function doseValues(dose, now) {
-	const planned = dose?.scheduledAt ? Math.min(dueTime(dose), now) : now;
-	const at = dose?.status === 'taken' ? takenAt(dose) : planned;
 	return {
 		status: !dose ? 'taken' : isAnswered(dose) ? dose.status : 'pending',
-		day: dayOf(at),
-		time: timeOf(at),
+		...likelyTaking(dose, now),
 		skipReason: dose?.skipReason ?? '',
 		site: dose?.site ?? null,
 	};

@@ -1,6 +1,6 @@
 // `wording` is `{ t, format, today }`.
 import { dayOf, daysBetween, timeOf } from '@/lib/days';
-import { isNotRecorded, isScheduled, slotOf, statusAt, takenAt } from './doseStatus';
+import { isNotRecorded, isScheduled, slotOf, statusAt, takenAt, takenLocally } from './doseStatus';
 import { isAsNeeded, nearestStep } from './steps';
 
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -12,7 +12,7 @@ export function whenText(day, time, { t, format, today }) {
 	return t(`doses.when.${near ?? 'dated'}`, { date, time: format.time(time) });
 }
 
-export const instantText = (instant, wording) => whenText(dayOf(instant), timeOf(instant), wording);
+const instantText = (instant, wording) => whenText(dayOf(instant), timeOf(instant), wording);
 
 export const dueText = (dose, wording) => whenText(dose.day, slotOf(dose), wording);
 
@@ -20,7 +20,7 @@ export const dueText = (dose, wording) => whenText(dose.day, slotOf(dose), wordi
 export const doseTitle = (medicine, amount) => [medicine.name, amount].filter(Boolean).join(' ');
 
 /** The clock time that a dose is listed under. */
-export const listedTime = (dose) => (isScheduled(dose) ? slotOf(dose) : timeOf(takenAt(dose)));
+export const listedTime = (dose) => (isScheduled(dose) ? slotOf(dose) : takenLocally(dose).time);
 
 /** A dose's status at `now`, with `notRecorded` told apart from `missed`. */
 export const shownStatus = (dose, now) =>

@@ -1,13 +1,11 @@
 // When a log starts and ends: the form's quick choices, and "still going".
-import { dayOf, HOUR_MS, instantAt, MINUTE_MS, shiftDay, timeOf } from '../days';
+import { dayAndTime, dayOf, HOUR_MS, instantAt, MINUTE_MS, shiftDay, timeOf } from '../days';
 import { lastDayOf, logDays } from './days';
 
 const MORNING = '08:00';
 
 export const QUICK_DURATIONS = [15, 60, 180];
 export const UNIT_MINUTES = { minutes: 1, hours: 60, days: 24 * 60 };
-
-const dayAndTime = (instant) => ({ day: dayOf(instant), time: timeOf(instant) });
 
 /** The starts that take one tap, as `{ choice, day, time }`. None is in the future. */
 export function quickStarts(now) {
@@ -20,8 +18,10 @@ export function quickStarts(now) {
 	].filter(Boolean);
 }
 
+export const startTime = (log) => log.time ?? timeOf(log.startedAt);
+
 /** The form's `start` for a stored log. */
-export const startOf = (log) => ({ choice: 'exact', day: log.day, time: timeOf(log.startedAt) });
+export const startOf = (log) => ({ choice: 'exact', day: log.day, time: startTime(log) });
 
 export function isSameStart(start, log) {
 	const stored = log && startOf(log);
@@ -41,7 +41,7 @@ export function durationOf({ ongoing, durationMin } = {}) {
 const coveringThrough = (day, lastDay) => ({ day, lastDay: lastDay > day ? lastDay : undefined });
 
 /**
- * A log's `startedAt`, `day`, `lastDay`, `durationMin` and `ongoing`. `duration` is minutes,
+ * A log's `startedAt`, `day`, `time`, `lastDay`, `durationMin` and `ongoing`. `duration` is minutes,
  * `'ongoing'` or undefined. What an edit leaves alone stays as `stored`, even in another zone.
  */
 export function timingOf({ start, duration }, stored, now) {
@@ -53,6 +53,7 @@ export function timingOf({ start, duration }, stored, now) {
 	const startedAt = keepsStart ? stored.startedAt : newStart;
 	const days = logDays({ startedAt, durationMin });
 	const day = keepsStart ? stored.day : days.day;
+	const time = keepsStart ? stored.time : timeOf(startedAt);
 
 	const keepsDuration =
 		stored &&
@@ -64,7 +65,7 @@ export function timingOf({ start, duration }, stored, now) {
 	else if (ongoing) lastDay = dayOf(now);
 	// Clearing "still going" ends the log, which keeps the days that were confirmed.
 	else if (stored?.ongoing && durationMin === undefined) lastDay = stored.lastDay;
-	return { startedAt, durationMin, ongoing, ...coveringThrough(day, lastDay) };
+	return { startedAt, time, durationMin, ongoing, ...coveringThrough(day, lastDay) };
 }
 
 export const isConfirmedOn = (log, day) => lastDayOf(log) >= day;

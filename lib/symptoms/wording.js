@@ -2,7 +2,7 @@
 import { shiftDay } from '../days';
 import { joined } from '../records';
 import { lastDayOf } from './days';
-import { UNIT_MINUTES } from './timing';
+import { startTime, UNIT_MINUTES } from './timing';
 
 /** Its two largest units: "1 day 6 hours", "45 min". */
 export function durationText(minutes, t) {
@@ -43,7 +43,7 @@ export const triggersText = (triggerIds, names, t) =>
  */
 export function logLines(log, { today, shownDay, triggerNames }, wording) {
 	const { t, format } = wording;
-	const time = format.timeAt(log.startedAt);
+	const time = format.time(startTime(log));
 	return [
 		log.day === shownDay ? time : `${dayText(log.day, today, wording)}, ${time}`,
 		joined(

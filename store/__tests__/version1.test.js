@@ -7,6 +7,7 @@ import { previewBackup, replaceWithBackup } from '../backupImport';
 import { closeData, openData, readRecords, useData } from '../data';
 
 const fullBackup = JSON.parse(fixtureText('backup-v1-full.json'));
+const timesBackup = JSON.parse(fixtureText('backup-v1-times.json'));
 
 async function restore(name) {
 	await seedRecords();
@@ -31,15 +32,24 @@ function unfilledFields({ def }, values, path) {
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(fullBackup.exportedAt) }));
 
-test('the full fixture fills every field of every record schema', () => {
+test('the fixtures fill every field of every record schema', () => {
 	const unfilled = Object.entries(RECORD_SCHEMAS).flatMap(([collection, schema]) =>
-		unfilledFields(schema, [fullBackup[collection]].flat(), collection),
+		unfilledFields(
+			schema,
+			[fullBackup[collection], timesBackup[collection]].flat().filter(Boolean),
+			collection,
+		),
 	);
 	expect(unfilled).toEqual([]);
 });
 
 test('a version 1 backup imports with every field', async () => {
 	expect(await restore('backup-v1-full.json')).toMatchObject(comparable(fullBackup));
+});
+
+test('a version 1 backup with clock times imports with every field', async () => {
+	const { profile, ...records } = comparable(timesBackup);
+	expect(await restore('backup-v1-times.json')).toMatchObject(records);
 });
 
 test('a minimal version 1 backup imports with every field', async () => {

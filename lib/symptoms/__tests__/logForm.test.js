@@ -26,6 +26,7 @@ test('a symptom and a severity are enough, and 0 is a severity', () => {
 		symptomTypeId: 'pain',
 		severity: 0,
 		startedAt: '2027-03-07T08:00:00.000Z',
+		time: '09:00',
 		day: '2027-03-07',
 		triggerIds: [],
 	});
