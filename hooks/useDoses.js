@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { dayOf, shiftDay } from '@/lib/days';
-import { lookBackFrom, RECENT_DAYS } from '@/lib/medicines/agenda';
+import { lookBackFrom, reachingBack, RECENT_DAYS } from '@/lib/medicines/agenda';
 import { isAhead } from '@/lib/medicines/doseStatus';
 import { isCountCurrent, supplyOf } from '@/lib/medicines/supply';
 import { useNow, useToday } from './useClock';
@@ -10,8 +10,18 @@ import { useHistory, useRecords } from './useRecords';
 /** The recent and coming doses. A spaced-out plan's older months join them once they have loaded. */
 export function useLatestDoses(medicines) {
 	const today = useToday();
-	const recent = useRecords('doseEvents', { from: shiftDay(today, -RECENT_DAYS) });
-	return useRecords('doseEvents', { from: lookBackFrom(medicines, today) }) ?? recent;
+	const from = shiftDay(today, -RECENT_DAYS);
+	const recent = useRecords('doseEvents', { from });
+	const earlier = useRecords('doseEvents', {
+		from: lookBackFrom(medicines, today),
+		to: shiftDay(from, -1),
+	});
+	// Without the daily medicines' older doses, which each tap would otherwise go through.
+	const needed = useMemo(() => {
+		const ids = reachingBack(medicines, today).map(({ id }) => id);
+		return earlier?.filter((dose) => ids.includes(dose.medicineId)) ?? [];
+	}, [earlier, medicines, today]);
+	return recent && [...needed, ...recent];
 }
 
 /** The same for one medicine, or none for one that is not saved yet. */

@@ -7,17 +7,28 @@ import { daysApart, isSpacedOut, nearestStep, stepsOf } from './steps';
 
 const DUE_EARLY_MS = HOUR_MS;
 export const RECENT_DAYS = 31;
+const SITES_SHOWN = 3;
 
-/** The first day that can hold an overdue dose, or the last one taken of a spaced-out plan. */
-export function lookBackFrom(medicines, today) {
-	const reaches = medicines
-		.filter((medicine) => medicine.active)
-		.flatMap(stepsOf)
-		.filter((step) => isSpacedOut(step) && step.startDate <= today)
-		.filter((step) => !step.endDate || shiftDay(step.endDate, daysApart(step)) >= today)
-		.map(daysApart);
-	return shiftDay(today, -RECENT_DAYS - Math.max(0, ...reaches));
+/** How many days back a medicine's overdue dose, last one taken or last sites may lie. */
+function reachOf(medicine, today) {
+	const intervals = medicine.form === 'injection' ? SITES_SHOWN : 1;
+	const reach = (step) => intervals * daysApart(step);
+	const steps = stepsOf(medicine)
+		.filter((step) => medicine.active && isSpacedOut(step) && step.startDate <= today)
+		.filter((step) => !step.endDate || shiftDay(step.endDate, reach(step)) >= today);
+	return Math.max(0, ...steps.map(reach));
 }
+
+/** Those of `medicines` whose latest doses may be older than the recent days. */
+export const reachingBack = (medicines, today) =>
+	medicines.filter((medicine) => reachOf(medicine, today) > 0);
+
+/** The first day whose doses Today can need. */
+export const lookBackFrom = (medicines, today) =>
+	shiftDay(
+		today,
+		-RECENT_DAYS - Math.max(0, ...medicines.map((medicine) => reachOf(medicine, today))),
+	);
 
 export const canBeMoved = (medicine, dose) =>
 	medicine.active && !isAnswered(dose) && isSpacedOut(nearestStep(medicine, placeOf(dose).day));
@@ -49,7 +60,8 @@ export const takenDoses = (doses) =>
 		{ descending: true },
 	);
 
-export const lastSites = (taken) => taken.flatMap((dose) => dose.site ?? []).slice(0, 3);
+/** The latest of `taken` that have a site. */
+export const lastSites = (taken) => taken.filter((dose) => dose.site).slice(0, SITES_SHOWN);
 
 export const countInLastDay = (taken, now) =>
 	taken.filter((dose) => now - Date.parse(takenAt(dose)) < DAY_MS).length;

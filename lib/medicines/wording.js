@@ -31,8 +31,12 @@ export const lastTakenText = ([last], wording) =>
 		? wording.t('doses.lastTaken', { when: instantText(takenAt(last), wording) })
 		: wording.t('doses.noneTaken');
 
-export const lastSitesText = (sites, { t }) =>
-	t('doses.lastSites', { sites: sites.map((site) => t(`doses.sites.${site}`)).join(', ') });
+/** Each has its day, since an injection without a site may have come after it. */
+export function lastSitesText(doses, { t, format }) {
+	const site = (dose) =>
+		`${t(`doses.sites.${dose.site}`)} (${format.shortDay(takenLocally(dose).day)})`;
+	return t('doses.lastSites', { sites: doses.map(site).join(', ') });
+}
 
 /** "6 taken · 2 skipped · 2 missed" over "(1 not recorded)". A brief one leaves out the zeros. */
 export function countsText(counts, { t }, { isBrief = false } = {}) {
