@@ -11,6 +11,7 @@ import { SymptomsCard } from '@/components/symptoms/SymptomsCard';
 import { AfterPaint } from '@/components/ui/after-paint';
 import { Screen, ScreenScroll } from '@/components/ui/screen';
 import { useProfile } from '@/hooks/useProfile';
+import { useTopAfterBreak } from '@/hooks/useTopAfterBreak';
 import { useWording } from '@/hooks/useWording';
 import { capitalised } from '@/lib/format';
 import { QuickAdd, QuickAddButton } from './QuickAdd';
@@ -20,6 +21,7 @@ export function TodayScreen() {
 	const { displayName } = useProfile();
 	const date = capitalised(format.longDay(today));
 	const [shown, show] = useState(null);
+	const scroller = useTopAfterBreak();
 	return (
 		<Screen
 			isTab
@@ -28,7 +30,7 @@ export function TodayScreen() {
 			title={t('common.tabs.today')}
 			subtitle={displayName ? t('today.greeting', { name: displayName, date }) : date}
 		>
-			<ScreenScroll>
+			<ScreenScroll ref={scroller}>
 				{/* Each prompt shows its children only when it has nothing to say, so there is one at most. */}
 				<DosePrompts>
 					<ReminderPrompts>

@@ -2,6 +2,9 @@ import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
+import { dayOf } from '@/lib/days';
+import { joined } from '@/lib/records';
+import { dayText } from '@/lib/symptoms/wording';
 import { dismissMessage, useMessage } from '@/store/messages';
 import { Standby } from './after-paint';
 import { Button, IconButton } from './button';
@@ -15,7 +18,10 @@ async function undoAndDismiss() {
 }
 
 function Message({ text, shownAt, canUndo, isError, isMirrored }) {
-	const { t } = useWording();
+	const wording = useWording();
+	const { t, today } = wording;
+	// Yesterday's "Taken" must not pass for today's.
+	const day = shownAt ? dayOf(shownAt) : today;
 	const direction = isMirrored ? 'flex-row-reverse' : 'flex-row';
 	return (
 		<View
@@ -36,7 +42,7 @@ function Message({ text, shownAt, canUndo, isError, isMirrored }) {
 				/>
 				{/* The key has the same words read out again. */}
 				<Text key={shownAt} variant="small" className="flex-1">
-					{text}
+					{joined(day !== today && dayText(day, today, wording), text)}
 				</Text>
 			</View>
 			<View className={direction}>
