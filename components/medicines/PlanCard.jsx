@@ -32,6 +32,8 @@ export function PlanCard({ medicine, onOpen }) {
 	const steps = stepsOf(medicine);
 	const isUsed = isInUse(medicine, today);
 	const notes = [
+		current.startDate > medicine.startDate &&
+			t('medicines.startedOn', { date: wording.format.day(medicine.startDate) }),
 		lastTakenText(taken, wording),
 		sites.length > 0 && lastSitesText(sites, wording),
 		next && !medicine.remindersOn && t('medicines.remindersOff'),

@@ -92,6 +92,20 @@ describe('one medicine', () => {
 		expect(await dosesOn('2027-02-03')).toMatchObject([{ status: 'skipped', skipReason: 'Fever' }]);
 	});
 
+	test('after an edit it still says when it was started', async () => {
+		await launchWith(
+			[medicineRecord({ startDate: '2027-01-04', trackedFrom: '2027-01-04T06:00:00.000Z' })],
+			{ url: '/medicines/baclofen' },
+		);
+		await press('Edit');
+		await type('Dose', '20 mg');
+		await press('Add a time');
+		await press('Add a time');
+		expect(button('Time 2: 14:00')).toBeOnTheScreen();
+		await press('Save');
+		shown(/Started on 4 Jan 2027/);
+	});
+
 	test('a low supply shows on Today', async () => {
 		await open([]);
 		await press(/Supply/);
