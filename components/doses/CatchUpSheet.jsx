@@ -38,8 +38,7 @@ function GapDay({ day, entries }) {
 							large
 							icon="check"
 							label={t('doses.allTaken')}
-							aria-label={t('common.labelled', { label: t('doses.allTaken'), value: date })}
-							disabled={!open.length}
+							subject={date}
 							onPress={() => answer(open, 'taken', date)}
 						/>
 					</AnswerSpot>

@@ -33,7 +33,7 @@ export function DosePrompts({ children }) {
 	const now = useNow();
 	const today = useToday();
 	const medicines = useRecords('medicines');
-	const planned = medicines?.filter((medicine) => hasDosesAhead(medicine, today)) ?? [];
+	const planned = medicines.filter((medicine) => hasDosesAhead(medicine, today));
 	const zoneChangedAt = useDeviceValue('zoneChangedAt');
 	const hasTravelled = useLingering(
 		(planned.length > 0 && now - Date.parse(zoneChangedAt) < ZONE_NOTICE_MS) || null,

@@ -1,5 +1,6 @@
 import { dayOf, shiftDay } from '@/lib/days';
 import { groupInto, indexById, sortedBy } from '@/lib/lists';
+import { nameKey } from '@/lib/text';
 import { agendaOf } from './agenda';
 import { isMissed, isNotRecorded, isScheduled, slotOf } from './doseStatus';
 
@@ -45,7 +46,7 @@ export function gapOf(medicines, doses, now) {
 
 	const entries = sortedBy(
 		unrecorded,
-		({ dose, medicine }) => dose.day + slotOf(dose) + medicine.name.toLowerCase(),
+		({ dose, medicine }) => dose.day + slotOf(dose) + nameKey(medicine.name),
 	);
 	return {
 		entries,
