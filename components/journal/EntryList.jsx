@@ -68,7 +68,6 @@ export const EntryList = memo(function EntryList({
 			data={entries}
 			// Every keystroke of a search draws the mounted rows again, so few are kept.
 			initialNumToRender={4}
-			windowSize={3}
 			renderItem={({ item, index }) => (
 				<EntryRow
 					entry={item}

@@ -71,7 +71,6 @@ function Symptom({ type }) {
 				data={chart && (listsLogs ? logs : dayRows(chart.range))}
 				// The chart fills the first screen.
 				initialNumToRender={1}
-				windowSize={3}
 				onEndReached={() => listsLogs && showMore()}
 				renderItem={({ item }) =>
 					listsLogs ? (

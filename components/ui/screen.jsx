@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import { memo } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -72,15 +73,21 @@ export function ScreenScroll(props) {
 
 const idOf = (item) => item.id;
 
+// A list draws its rows in batches, and would draw those that it has again with each.
+const Item = memo(function Item({ render, item, index }) {
+	return render({ item, index });
+});
+
 /** A virtualised list. While `data` is null it shows that it is loading, and never `empty`. */
-export function ScreenList({ data, header, footer, empty, ...props }) {
+export function ScreenList({ data, header, footer, empty, renderItem, ...props }) {
 	return (
 		<FlatList
 			data={data}
 			keyExtractor={idOf}
+			renderItem={({ item, index }) => <Item render={renderItem} item={item} index={index} />}
 			initialNumToRender={8}
 			maxToRenderPerBatch={6}
-			windowSize={5}
+			windowSize={3}
 			ListHeaderComponent={header && <View className="gap-3">{header}</View>}
 			ListFooterComponent={footer && <View className="gap-3">{footer}</View>}
 			ListEmptyComponent={data ? empty : <Loading />}
