@@ -49,6 +49,9 @@ export const shiftDayByMonths = (day, count) => dayOf(addMonths(localDate(day), 
 
 export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
 
+/** How many days a range has, with both of its ends. */
+export const lengthOf = ({ from, to }) => daysBetween(from, to) + 1;
+
 /** 0 is Sunday. */
 export const weekdayOf = (day) => new Date(dayNumber(day) * DAY_MS).getUTCDay();
 
@@ -66,7 +69,5 @@ export const lastDays = (count, today) => ({ from: shiftDay(today, 1 - count), t
 
 export function eachDay({ from, to }) {
 	const first = dayNumber(from);
-	return Array.from({ length: dayNumber(to) - first + 1 }, (_, index) =>
-		dayFromNumber(first + index),
-	);
+	return Array.from({ length: lengthOf({ from, to }) }, (_, index) => dayFromNumber(first + index));
 }

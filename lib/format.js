@@ -1,4 +1,4 @@
-import { dayNumber, DAY_MS, dayOf, timeOf } from './days';
+import { dayNumber, DAY_MS, dayOf, shiftDay, timeOf } from './days';
 
 const A_SUNDAY = dayNumber('2023-01-01');
 
@@ -78,6 +78,12 @@ export function createFormat({ locale, uses24HourClock, firstWeekday }) {
 						.toLocaleString('en', { useGrouping: false, maximumFractionDigits: 20 })
 						.replace('.', decimalMark()),
 	};
+}
+
+/** "Today", "Yesterday", or the date as `write` gives it. */
+export function dayText(day, today, { t, format }, write = format.day) {
+	if (day === today) return t('common.today');
+	return day === shiftDay(today, -1) ? t('common.yesterday') : write(day);
 }
 
 /** French and Italian write weekdays and months in lower case, which looks wrong in a heading. */

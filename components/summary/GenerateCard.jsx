@@ -7,7 +7,7 @@ import { DateField } from '@/components/ui/date-field';
 import { ErrorText } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/useWording';
-import { daysBetween, lastDays } from '@/lib/days';
+import { lastDays, lengthOf } from '@/lib/days';
 import { Progress } from './Progress';
 
 const DEFAULT_DAYS = 30;
@@ -25,7 +25,7 @@ export function GenerateCard({ writer }) {
 
 	return (
 		<>
-			<RangeControl value={to === today ? daysBetween(from, to) + 1 : null} onChange={choose} />
+			<RangeControl value={to === today ? lengthOf(range) : null} onChange={choose} />
 			<Card className="gap-4">
 				<DateField
 					label={t('summary.from')}

@@ -11,11 +11,11 @@ import { useRecentLogs } from '@/hooks/useSymptomNames';
 import { useWording } from '@/hooks/useWording';
 import { SCALES } from '@/lib/charts/scales';
 import { lastDays } from '@/lib/days';
+import { dayText } from '@/lib/format';
 import { sortedBy } from '@/lib/lists';
 import { loggedDays, severityPoints } from '@/lib/symptoms/days';
 import { figuresText, severityFigures } from '@/lib/symptoms/figures';
 import { byUse, countUses } from '@/lib/symptoms/names';
-import { dayText } from '@/lib/symptoms/wording';
 
 const TREND_DAYS = 14;
 

@@ -30,8 +30,6 @@ export function TextField({
 				autoComplete="off"
 				className={cn(
 					'min-h-12 rounded-lg border bg-card px-3 py-2.5 text-base text-foreground',
-					// The minified CSS reset would otherwise turn an empty field's caret pale grey.
-					'web:placeholder-shown:text-foreground',
 					error ? 'border-destructive' : 'border-outline',
 					multiline && 'min-h-28',
 					className,

@@ -1,5 +1,5 @@
 // Turns days and values into SVG path data. A whole series or lane is one path, whatever its length.
-import { dayFromNumber, dayNumber, daysBetween } from '../days';
+import { dayFromNumber, dayNumber, daysBetween, lengthOf } from '../days';
 
 /** Room above the highest and below the lowest value, so that marks there are whole. */
 const INSET = 8;
@@ -10,9 +10,9 @@ const round = (value) => Math.round(value * 10) / 10;
 const at = (x, y) => `${round(x)} ${round(y)}`;
 
 /** Each day of the range gets an equal slice of `width`. Items are `{ day, lastDay? }`. */
-export function timeAxis({ from, to }, width) {
-	const first = dayNumber(from);
-	const length = daysBetween(from, to) + 1;
+export function timeAxis(range, width) {
+	const first = dayNumber(range.from);
+	const length = lengthOf(range);
 	const dayWidth = width / length;
 	function edges({ day, lastDay }) {
 		const start = dayNumber(day) - first;

@@ -1,12 +1,12 @@
-import { dayFromNumber, dayNumber, daysBetween, monthOf, monthRange, weekdayOf } from '../days';
+import { dayFromNumber, dayNumber, lengthOf, monthOf, monthRange, weekdayOf } from '../days';
 import { groupInto } from '../lists';
 
 /** The ranges on offer, in days. */
 export const CHART_RANGES = [7, 30, 90, 365];
 
 /** What one mark stands for in a range: a `day`, a `week` or a `month`. */
-export function unitOf({ from, to }) {
-	const length = daysBetween(from, to) + 1;
+export function unitOf(range) {
+	const length = lengthOf(range);
 	if (length <= 100) return 'day';
 	return length <= 550 ? 'week' : 'month';
 }

@@ -1,4 +1,4 @@
-import { daysBetween, monthOf, shiftDay, weekdayOf } from '../days';
+import { lengthOf, monthOf, shiftDay, weekdayOf } from '../days';
 
 // Finest first. `width` is the room that a label needs, in points at the usual text size.
 const STEPS = [
@@ -33,7 +33,7 @@ function tickDays({ days, months }, { from, to }) {
 
 /** As many `{ day, label, width }` ticks as fit along `width` points without their labels touching. */
 export function timeTicks(range, { width, textScale, format }) {
-	const length = daysBetween(range.from, range.to) + 1;
+	const length = lengthOf(range);
 	const fits = ({ days, months, width: needed, longestRange = Infinity }) =>
 		length <= longestRange && ((days ?? months * 30) * width) / length >= needed * textScale;
 	const step = STEPS.find(fits) ?? STEPS.at(-1);

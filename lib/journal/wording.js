@@ -1,5 +1,4 @@
-import { shiftDay } from '@/lib/days';
-import { capitalised } from '@/lib/format';
+import { capitalised, dayText } from '@/lib/format';
 import { FATIGUE_BANDS } from './search';
 
 export const moodWord = (mood, t) => t(`journal.moods.${mood}`);
@@ -8,11 +7,10 @@ export const moodWord = (mood, t) => t(`journal.moods.${mood}`);
 export const moodName = (mood, t) => t('journal.moodName', { mood, word: moodWord(mood, t) });
 
 /** "Today", "Yesterday" or the date, with its year unless that is this one. */
-export function dayName(day, today, { t, format }) {
-	if (day === today) return t('common.today');
-	if (day === shiftDay(today, -1)) return t('common.yesterday');
+export function dayName(day, today, wording) {
+	const { longDay, fullDay } = wording.format;
 	const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-	return capitalised(isThisYear ? format.longDay(day) : format.fullDay(day));
+	return capitalised(dayText(day, today, wording, isThisYear ? longDay : fullDay));
 }
 
 export const bandRange = (band) => FATIGUE_BANDS[band].join('–');

@@ -1,5 +1,5 @@
 import { meanOf } from '@/lib/charts/periods';
-import { daysBetween } from '@/lib/days';
+import { lengthOf } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
 import { HIGH_SEVERITY, loggedDays, severityPoints } from '@/lib/symptoms/days';
 import { symptomName, triggerName } from '@/lib/symptoms/names';
@@ -34,7 +34,7 @@ export function symptomFacts(records, { t, format }) {
 	return [
 		t('summary.facts.loggedDays', {
 			logged: days.length,
-			total: daysBetween(range.from, range.to) + 1,
+			total: lengthOf(range),
 		}),
 		...mostDaysFirst(symptoms).map((figures) => t('summary.facts.symptom', figures)),
 		...mostDaysFirst(triggerCounts).map((figures) => t('summary.facts.trigger', figures)),

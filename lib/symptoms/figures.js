@@ -1,10 +1,8 @@
 import { meanOf, unitOf } from '../charts/periods';
-import { daysBetween, lastDays, shiftDay } from '../days';
+import { lastDays, lengthOf, shiftDay } from '../days';
 import { capitalised } from '../format';
 import { HIGH_SEVERITY, touches } from './days';
 import { periodText } from './wording';
-
-const lengthOf = ({ from, to }) => daysBetween(from, to) + 1;
 
 /** The period of the same length that ends the day before this one starts. */
 export const periodBefore = (range) => lastDays(lengthOf(range), shiftDay(range.from, -1));

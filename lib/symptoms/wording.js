@@ -1,5 +1,5 @@
 // Logs in words. `wording` is `{ t, format }`.
-import { shiftDay } from '../days';
+import { dayText } from '../format';
 import { joined } from '../records';
 import { lastDayOf } from './days';
 import { startTime, UNIT_MINUTES } from './timing';
@@ -15,11 +15,6 @@ export function durationText(minutes, t) {
 	return (units.length ? units.slice(0, 2) : ['minutes'])
 		.map((unit) => t(`symptoms.length.${unit}`, { count: parts[unit] }))
 		.join(' ');
-}
-
-export function dayText(day, today, { t, format }) {
-	if (day === today) return t('common.today');
-	return day === shiftDay(today, -1) ? t('common.yesterday') : format.day(day);
 }
 
 function lengthText(log, { t, format }) {
