@@ -36,6 +36,17 @@ export function localDate(day, time = '12:00') {
 
 export const instantAt = (day, time) => localDate(day, time).toISOString();
 
+/**
+ * The milliseconds of a `{ day, time }` that corrects `recorded`, which is what the clock showed at
+ * `instant`. It is read by that same clock, even from another zone.
+ */
+export function correctedInstant({ day, time }, recorded, instant) {
+	const zoneShift = Math.floor(
+		(new Date(instant) - localDate(recorded.day, recorded.time)) / MINUTE_MS,
+	);
+	return +localDate(day, time) + zoneShift * MINUTE_MS;
+}
+
 /** Days since 1970, for arithmetic that no clock change can touch. */
 export const dayNumber = (day) =>
 	Date.UTC(+day.slice(0, 4), day.slice(5, 7) - 1, +day.slice(8)) / DAY_MS;

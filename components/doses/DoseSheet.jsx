@@ -9,8 +9,7 @@ import { TimeField } from '@/components/ui/time-field';
 import { useNow } from '@/hooks/useClock';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWording } from '@/hooks/useWording';
-import { localDate } from '@/lib/days';
-import { isScheduled } from '@/lib/medicines/doseStatus';
+import { isScheduled, takingInstant } from '@/lib/medicines/doseStatus';
 import { doseValues } from '@/lib/medicines/formValues';
 import { nearestStep } from '@/lib/medicines/steps';
 import { doseTitle, dueText } from '@/lib/medicines/wording';
@@ -27,14 +26,8 @@ const ANSWERS = ['taken', 'skipped', 'missed', 'pending'];
 export default function DoseSheet({ medicine, dose, onClose }) {
 	const wording = useWording();
 	const { t, today } = wording;
-	const initial = doseValues(dose, useNow());
-	// After a flight west, the time recorded may be one that the clock here has yet to show.
-	const isRecorded = (day, time) =>
-		dose?.status === 'taken' && day === initial.day && time === initial.time;
-	const form = useSchemaForm(
-		doseFormSchema((day, time) => !isRecorded(day, time) && isFuture(day, time)),
-		initial,
-	);
+	const schema = doseFormSchema((day, time) => isFuture(takingInstant(dose, { day, time })));
+	const form = useSchemaForm(schema, doseValues(dose, useNow()));
 	const status = useWatch({ control: form.control, name: 'status' });
 	const isPlanned = Boolean(dose) && isScheduled(dose);
 	const options = ANSWERS.map((value) => ({
@@ -45,8 +38,8 @@ export default function DoseSheet({ medicine, dose, onClose }) {
 
 	async function save({ day, time, ...answer }) {
 		if (answer.status === 'taken') {
-			answer.at = (isRecorded(day, time) && dose.actedAt) || localDate(day, time);
 			answer.local = { day, time };
+			answer.at = takingInstant(dose, answer.local);
 		}
 		if (dose) return showUndoable(t('doses.saved'), await correctDose(dose, answer));
 		const { id } = await logAsNeededDose(medicine, answer);

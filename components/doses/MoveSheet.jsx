@@ -6,6 +6,7 @@ import { useNow } from '@/hooks/useClock';
 import { useLatestDosesOf } from '@/hooks/useDoses';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWording } from '@/hooks/useWording';
+import { localDate } from '@/lib/days';
 import { slotOf } from '@/lib/medicines/doseStatus';
 import { moveLimits } from '@/lib/medicines/upcoming';
 import { doseTitle, dueText } from '@/lib/medicines/wording';
@@ -13,7 +14,7 @@ import { moveFormSchema } from '@/schemas/medicineForms';
 import { moveDose } from '@/store/doses';
 import { isFuture, showUndoable } from './answers';
 
-const SCHEMA = moveFormSchema(isFuture);
+const SCHEMA = moveFormSchema((day, time) => isFuture(localDate(day, time)));
 
 export default function MoveSheet({ medicine, dose, onClose }) {
 	const wording = useWording();

@@ -1,5 +1,4 @@
 // Dose actions as a person meets them: with a bump, a message and Undo.
-import { localDate } from '@/lib/days';
 import { confirmByTouch } from '@/services/haptics';
 import { answerDoses, restoreDoses } from '@/store/doses';
 import { showMessage } from '@/store/messages';
@@ -16,5 +15,5 @@ export async function answerAndReport(doses, status, text, options) {
 	showUndoable(text, before);
 }
 
-/** Whether a local time is still to come by the real clock, which is what a form is checked by. */
-export const isFuture = (day, time) => localDate(day, time) > Date.now();
+/** Whether an instant is still to come by the real clock, which is what a form is checked by. */
+export const isFuture = (instant) => instant > Date.now();

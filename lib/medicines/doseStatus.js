@@ -1,4 +1,4 @@
-import { dayAndTime, dayOf, HOUR_MS, timeOf } from '@/lib/days';
+import { correctedInstant, dayAndTime, dayOf, HOUR_MS, localDate, timeOf } from '@/lib/days';
 
 export const MISSED_AFTER_MS = 12 * HOUR_MS;
 
@@ -41,6 +41,14 @@ export const takenLocally = (dose) =>
 	dose.takenTime
 		? { day: dose.takenOn ?? dose.day, time: dose.takenTime }
 		: dayAndTime(takenAt(dose));
+
+/** The milliseconds of taking that the form's `local` day and time stand for. `dose` is optional. */
+export function takingInstant(dose, local) {
+	if (dose?.status !== 'taken') return +localDate(local.day, local.time);
+	const recorded = takenLocally(dose);
+	const isSame = local.day === recorded.day && local.time === recorded.time;
+	return isSame ? Date.parse(takenAt(dose)) : correctedInstant(local, recorded, takenAt(dose));
+}
 
 export const plannedLocally = (dose) => ({ day: dose.day, time: slotOf(dose) });
 

@@ -4,8 +4,16 @@ import { problem } from '@/schemas/problem';
 import { symptomLogSchema } from '@/schemas/symptoms';
 import { typedNumber } from '@/schemas/typedNumber';
 import * as z from '@/schemas/zod';
-import { dayOf, localDate } from '../days';
-import { durationOf, isSameStart, quickStarts, startOf, timingOf, UNIT_MINUTES } from './timing';
+import { dayOf } from '../days';
+import {
+	durationOf,
+	isSameStart,
+	quickStarts,
+	startInstant,
+	startOf,
+	timingOf,
+	UNIT_MINUTES,
+} from './timing';
 
 // Keeps any amount, in any unit, within what a record may hold.
 const LARGEST_AMOUNT = 36_600;
@@ -26,13 +34,9 @@ const startSchema = (stored, now) =>
 	z
 		.object({ choice: z.string(), day: z.string(), time: z.string() })
 		.check(
-			z.refine(
-				(start) =>
-					start.choice === 'now' ||
-					isSameStart(start, stored) ||
-					localDate(start.day, start.time) <= now,
-				{ error: problem('errors.inFuture') },
-			),
+			z.refine((start) => isSameStart(start, stored) || startInstant(start, stored, now) <= now, {
+				error: problem('errors.inFuture'),
+			}),
 		);
 
 /** Gives minutes, `'ongoing'` or undefined. */

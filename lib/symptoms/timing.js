@@ -1,5 +1,15 @@
 // When a log starts and ends: the form's quick choices, and "still going".
-import { dayAndTime, dayOf, HOUR_MS, instantAt, MINUTE_MS, shiftDay, timeOf } from '../days';
+import {
+	correctedInstant,
+	dayAndTime,
+	dayOf,
+	HOUR_MS,
+	instantAt,
+	localDate,
+	MINUTE_MS,
+	shiftDay,
+	timeOf,
+} from '../days';
 import { lastDayOf, logDays } from './days';
 
 const MORNING = '08:00';
@@ -28,6 +38,15 @@ export function isSameStart(start, log) {
 	return start.choice !== 'now' && start.day === stored?.day && start.time === stored.time;
 }
 
+/** The milliseconds that the form's `start` stands for, over the `stored` log if there is one. */
+export function startInstant(start, stored, now) {
+	if (start.choice === 'now') return now;
+	if (isSameStart(start, stored)) return Date.parse(stored.startedAt);
+	return start.choice === 'exact' && stored?.time
+		? correctedInstant(start, stored, stored.startedAt)
+		: +localDate(start.day, start.time);
+}
+
 /** The form's `duration` for a log, in the largest unit that keeps it whole. */
 export function durationOf({ ongoing, durationMin } = {}) {
 	const blank = { choice: null, amount: '', unit: 'hours' };
@@ -48,12 +67,10 @@ export function timingOf({ start, duration }, stored, now) {
 	const ongoing = duration === 'ongoing' || undefined;
 	const durationMin = ongoing ? undefined : duration;
 	const keepsStart = isSameStart(start, stored);
-	const newStart =
-		start.choice === 'now' ? new Date(now).toISOString() : instantAt(start.day, start.time);
-	const startedAt = keepsStart ? stored.startedAt : newStart;
-	const days = logDays({ startedAt, durationMin });
-	const day = keepsStart ? stored.day : days.day;
-	const time = keepsStart ? stored.time : timeOf(startedAt);
+	const startedAt = new Date(startInstant(start, stored, now)).toISOString();
+	const { day, time } = start.choice === 'now' ? dayAndTime(now) : start;
+	// The days that it covers follow the clock that its start was read by.
+	const days = logDays({ startedAt: instantAt(day, time), durationMin });
 
 	const keepsDuration =
 		stored &&
@@ -65,7 +82,13 @@ export function timingOf({ start, duration }, stored, now) {
 	else if (ongoing) lastDay = dayOf(now);
 	// Clearing "still going" ends the log, which keeps the days that were confirmed.
 	else if (stored?.ongoing && durationMin === undefined) lastDay = stored.lastDay;
-	return { startedAt, time, durationMin, ongoing, ...coveringThrough(day, lastDay) };
+	return {
+		startedAt,
+		time: keepsStart ? stored.time : time,
+		durationMin,
+		ongoing,
+		...coveringThrough(day, lastDay),
+	};
 }
 
 export const isConfirmedOn = (log, day) => lastDayOf(log) >= day;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { readRecords } from '@/store/data';
 import { launchApp, press, relaunchApp } from '@/testing/app';
 import { fixtureText } from '@/testing/backups';
 import { dosesOn, medicineRecord } from '@/testing/medicines';
@@ -40,6 +41,33 @@ test('a dose is corrected after a flight west, and keeps its time', async () => 
 	expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 	expect(await dosesOn('2027-02-10')).toMatchObject([JSON.parse(JSON.stringify(before))]);
 });
+
+test.each([
+	['Europe/Rome', 'America/New_York', '2027-02-10T18:00'],
+	['America/New_York', 'Europe/Rome', '2027-02-11T12:00'],
+])(
+	'times recorded in %s move by just the minute that is corrected in %s',
+	async (from, to, now) => {
+		async function minuteEarlier(row, field) {
+			for (const name of [row, field, 'One minute earlier', 'Save']) await press(name);
+		}
+		global.setTimeZone(from);
+		await launchApp({ records, now: '2027-02-10T20:05' });
+		const expected = new Date('2027-02-10T20:04').toISOString();
+		await press(/^Taken: /);
+		await press('Log Fatigue');
+		await press('Severity 4', 'radio');
+
+		global.setTimeZone(to);
+		await relaunchApp({ url: '/day/2027-02-10', now });
+		await minuteEarlier(/^Baclofen 10 mg/, /: 20:05$/);
+		await minuteEarlier(/^Fatigue, severity/, /: 20:05$/);
+		expect(await dosesOn('2027-02-10')).toMatchObject([{ actedAt: expected, takenTime: '20:04' }]);
+		expect(await readRecords('symptomLogs')).toMatchObject([
+			{ startedAt: expected, day: '2027-02-10', time: '20:04' },
+		]);
+	},
+);
 
 test('a dose confirmed from another zone was taken at its planned time', async () => {
 	await launchApp({ records, now: '2027-02-10T19:00' });
