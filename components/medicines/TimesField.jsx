@@ -33,7 +33,7 @@ export function TimesField({ value: times, onChange, error }) {
 				icon="plus"
 				className="self-start"
 				label={t('medicines.addTime')}
-				onPress={() => onChange([...times, anotherTime(times)].sort())}
+				onPress={() => onChange([...times, anotherTime(times)])}
 			/>
 		</Field>
 	);
