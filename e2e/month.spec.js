@@ -188,7 +188,7 @@ test('a new user lives through five weeks and moves to a new phone', async ({ br
 		await answerDosesAt(user, '02-08', '14:00');
 		await answerDosesAt(user, '02-08', '20:00');
 		await noteSite(user, 'Right thigh');
-		await sees('Last sites: Right thigh (8 Feb), Left thigh (1 Feb)');
+		await sees('Last sites: Right thigh · 8 Feb Left thigh · 1 Feb');
 		await logSymptom(user, 'Numbness', 4);
 	});
 

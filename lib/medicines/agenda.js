@@ -3,18 +3,22 @@ import { DAY_MS, dayOf, HOUR_MS, shiftDay } from '@/lib/days';
 import { groupInto, sortedBy } from '@/lib/lists';
 import { byName } from '@/lib/records';
 import { dueTime, isAnswered, isMissed, isScheduled, placeOf, slotOf, takenAt } from './doseStatus';
-import { daysApart, isSpacedOut, nearestStep, stepsOf } from './steps';
+import { daysApart, isAsNeeded, isSpacedOut, nearestStep, stepOn, stepsOf } from './steps';
 
 const DUE_EARLY_MS = HOUR_MS;
 export const RECENT_DAYS = 31;
 const SITES_SHOWN = 3;
+const AS_NEEDED_SITE_DAYS = 366;
 
 /** How many days back a medicine's overdue dose, last one taken or last sites may lie. */
 function reachOf(medicine, today) {
-	const intervals = medicine.form === 'injection' ? SITES_SHOWN : 1;
+	if (!medicine.active) return 0;
+	const isInjection = medicine.form === 'injection';
+	if (isInjection && isAsNeeded(stepOn(medicine, today))) return AS_NEEDED_SITE_DAYS;
+	const intervals = isInjection ? SITES_SHOWN : 1;
 	const reach = (step) => intervals * daysApart(step);
 	const steps = stepsOf(medicine)
-		.filter((step) => medicine.active && isSpacedOut(step) && step.startDate <= today)
+		.filter((step) => isSpacedOut(step) && step.startDate <= today)
 		.filter((step) => !step.endDate || shiftDay(step.endDate, reach(step)) >= today);
 	return Math.max(0, ...steps.map(reach));
 }

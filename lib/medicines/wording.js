@@ -1,5 +1,6 @@
 // `wording` is `{ t, format, today }`.
 import { dayOf, daysBetween, timeOf } from '@/lib/days';
+import { joined } from '@/lib/records';
 import { isNotRecorded, isScheduled, slotOf, statusAt, takenAt, takenLocally } from './doseStatus';
 import { isAsNeeded, nearestStep } from './steps';
 
@@ -34,8 +35,8 @@ export const lastTakenText = ([last], wording) =>
 /** Each has its day, since an injection without a site may have come after it. */
 export function lastSitesText(doses, { t, format }) {
 	const site = (dose) =>
-		`${t(`doses.sites.${dose.site}`)} (${format.shortDay(takenLocally(dose).day)})`;
-	return t('doses.lastSites', { sites: doses.map(site).join(', ') });
+		joined(t(`doses.sites.${dose.site}`), format.shortDay(takenLocally(dose).day));
+	return t('doses.lastSites', { sites: doses.map(site).join('\n') });
 }
 
 /** "6 taken · 2 skipped · 2 missed" over "(1 not recorded)". A brief one leaves out the zeros. */
