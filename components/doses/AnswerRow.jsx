@@ -1,20 +1,15 @@
 import { memo } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Tap } from '@/components/ui/tap';
+import { DisabledContext, Tap } from '@/components/ui/tap';
 import { useWording } from '@/hooks/useWording';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
 import { doseTitle, dueText } from '@/lib/medicines/wording';
 import { DoseLabel } from './DoseLabel';
 import { DoseStatus } from './DoseStatus';
 
-// In a browser, only `visibility` also takes a control away from the keyboard.
-const UNSEEN = {
-	opacity: 0,
-	pointerEvents: 'none',
-	...Platform.select({ web: { visibility: 'hidden' } }),
-};
+const UNSEEN = { opacity: 0, pointerEvents: 'none' };
 
 /** "Baclofen 10 mg, 14:00". Another day's dose says its day, since today's may be beside it. */
 export function doseName({ medicine, dose }, wording) {
@@ -23,7 +18,7 @@ export function doseName({ medicine, dose }, wording) {
 	return `${doseTitle(medicine, dose.dose)}, ${when}`;
 }
 
-// Nobody sees a spent control, so it is not drawn again.
+// Nobody sees a spent control, so its labels are not worked out again.
 const Control = memo(
 	function Control({ children }) {
 		return children;
@@ -39,7 +34,9 @@ export function AnswerSpot({ isSpent, result, children }) {
 	return (
 		<View className="ml-auto max-w-full">
 			<View aria-hidden={isSpent} style={isSpent ? UNSEEN : undefined}>
-				<Control isSpent={isSpent}>{children}</Control>
+				<DisabledContext value={isSpent}>
+					<Control isSpent={isSpent}>{children}</Control>
+				</DisabledContext>
 			</View>
 			{isSpent && (
 				<View className="absolute inset-0 flex-row items-center justify-end">{result}</View>

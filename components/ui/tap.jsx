@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { createContext, use, useRef } from 'react';
 import { Pressable } from 'react-native';
 
 import { DOUBLE_TAP_MS } from '@/constants/touch';
@@ -7,6 +7,9 @@ import { cn } from '@/lib/cn';
 import { showFailure } from '@/store/messages';
 
 const SAME_SPOT = 20;
+
+/** Disables every control inside it. */
+export const DisabledContext = createContext(false);
 
 let lastPress = {};
 
@@ -33,9 +36,11 @@ export function Tap({
 	onPress,
 	role = href ? 'link' : 'button',
 	ignoresEcho,
+	disabled,
 	className,
 	...props
 }) {
+	const isDisabled = use(DisabledContext) || disabled;
 	const guard = useRef({ isBusy: false, pressedAt: 0 });
 
 	function press(event) {
@@ -65,6 +70,7 @@ export function Tap({
 		<Pressable
 			role={role}
 			href={href}
+			disabled={isDisabled}
 			onPress={press}
 			className={cn('min-h-12 min-w-12 active:opacity-60', className)}
 			{...props}

@@ -154,6 +154,12 @@ describe('Today', () => {
 		expect((await statusesOn('2027-02-10')).slice(4)).toEqual(['pending', 'pending']);
 	});
 
+	test('an answered dose’s buttons keep their room, but cannot be pressed or focused', async () => {
+		await launchWith([medicineRecord()], { now: '2027-02-10T08:00' });
+		await press(/^Taken: /);
+		expect(screen.getByLabelText(/^Skipped: /, { includeHiddenElements: true })).toBeDisabled();
+	});
+
 	test('medicines are in order of name, whatever their accents', async () => {
 		await launchWith(['Fer', 'Éther'].map((name) => medicineRecord({ id: name, name })));
 		const names = screen.getAllByText(/^(Fer|Éther)$/).map(({ props }) => props.children);
