@@ -31,6 +31,24 @@ test('a medicine is added, taken and edited, and its history survives a reload',
 	await expect(page.getByText('No medicines yet')).toBeVisible();
 });
 
+test('after a night spent on another screen, Today opens on its doses', async ({ page }) => {
+	const records = exampleBackup({ days: 3, today: '2027-02-10', seed: 1 });
+	const showPage = (value) =>
+		page.evaluate((state) => {
+			Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+			document.dispatchEvent(new Event('visibilitychange'));
+		}, value);
+	await openApp(page, { now: '2027-02-10T21:00+01:00', records });
+	await control(page, 'Symptom charts and history', 'link').click();
+	await expect(page).toHaveURL('/symptoms');
+
+	await showPage('hidden');
+	await page.clock.setSystemTime(new Date('2027-02-11T08:00+01:00'));
+	await showPage('visible');
+	await control(page, 'Back').click();
+	await expect(page.getByText('Doses', { exact: true })).toBeInViewport();
+});
+
 test('a double tap answers one dose and moves no row', async ({ page }) => {
 	const records = exampleBackup({ days: 30, today: '2027-02-10', seed: 1 });
 	await openApp(page, { now: '2027-02-10T08:05+01:00', records });
