@@ -41,9 +41,9 @@ export function keepDosesCurrent() {
 function changeDoses(doses, change) {
 	const onlyIds = doses.map((dose) => dose.medicineId);
 	return transact(async (transaction) => {
-		// Catching up comes first: an answered dose says that all before it exist.
-		await updateDoses(transaction, { onlyIds });
 		const days = doses.map((dose) => dose.day).sort();
+		// Catching up comes first: an earlier day's answered dose says that all before it exist.
+		if (days[0] < dayOf(transaction.now)) await updateDoses(transaction, { onlyIds });
 		const range = { from: days[0], to: days[days.length - 1] };
 		const stored = indexById(days.length ? await transaction.read('doseEvents', range) : []);
 		const changes = doses

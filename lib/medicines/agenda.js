@@ -37,8 +37,8 @@ export const lookBackFrom = (medicines, today) =>
 export const canBeMoved = (medicine, dose) =>
 	medicine.active && !isAnswered(dose) && isSpacedOut(nearestStep(medicine, placeOf(dose).day));
 
+/** An unanswered dose's phase, or null if Today does not show it. */
 function phaseOf(medicine, [previous, dose, next], now, today) {
-	if (isAnswered(dose)) return dose.day === today ? 'answered' : null;
 	const at = dueTime(dose);
 	if (at > now) {
 		const isNearer = !previous || now >= (dueTime(previous) + at) / 2;
@@ -78,17 +78,20 @@ export const countInLastDay = (taken, now) =>
 export function agendaOf(medicines, doses, now, held = new Map()) {
 	const today = dayOf(now);
 	const byMedicine = groupInto(doses, (dose) => dose.medicineId);
-	const entries = byName(medicines).flatMap((medicine) => {
+	const tomorrow = shiftDay(today, 1);
+	const entries = [];
+	for (const medicine of byName(medicines)) {
 		const own = byMedicine.get(medicine.id) ?? [];
 		const taken = takenDoses(own);
 		const scheduled = sortedBy(own.filter(isScheduled), (dose) => dose.scheduledAt);
-		return scheduled.flatMap((dose, index) => {
-			const around = [scheduled[index - 1], dose, scheduled[index + 1]];
-			const phase =
-				(isAnswered(dose) && held.get(dose.id)) || phaseOf(medicine, around, now, today);
-			return phase ? [{ dose, medicine, phase, taken }] : [];
+		scheduled.forEach((dose, index) => {
+			if (dose.day > tomorrow) return;
+			const phase = isAnswered(dose)
+				? (held.get(dose.id) ?? (dose.day === today && 'answered'))
+				: phaseOf(medicine, [scheduled[index - 1], dose, scheduled[index + 1]], now, today);
+			if (phase) entries.push({ dose, medicine, phase, taken });
 		});
-	});
+	}
 	return sortedBy(entries, ({ dose }) => dose.day + slotOf(dose));
 }
 

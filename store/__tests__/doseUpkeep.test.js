@@ -156,6 +156,16 @@ describe('storage', () => {
 		expect((await ofMedicine(other)).map((dose) => dose.status)).toEqual(Array(59).fill('missed'));
 	});
 
+	test('answering today’s dose first still marks the days before it', async () => {
+		await startAt('2027-02-01T07:00');
+		await addPlan(step());
+		const tenth = (await storedDoses())[9];
+		jest.setSystemTime(new Date('2027-02-10T08:05'));
+		await answerDoses([tenth], 'taken');
+		const statuses = (await storedDoses({ to: '2027-02-10' })).map((dose) => dose.status);
+		expect(statuses).toEqual([...Array(9).fill('missed'), 'taken']);
+	});
+
 	test.each([
 		['doseEvents/2027-02', { to: '2027-02-28' }, 0],
 		['medicines', { from: '2027-02-24' }, 0],
