@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { DisabledContext, Tap } from '@/components/ui/tap';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useWording } from '@/hooks/useWording';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
 import { doseTitle, dueText } from '@/lib/medicines/wording';
@@ -31,10 +32,12 @@ const Control = memo(
  * second tap finds nothing to press, and `result` shows in its place.
  */
 export function AnswerSpot({ isSpent, result, children }) {
+	// Only a keyboard could still reach it, so disabling it can wait for the paint.
+	const isDisabled = useAfterPaint(isSpent);
 	return (
 		<View className="ml-auto max-w-full">
 			<View aria-hidden={isSpent} style={isSpent ? UNSEEN : undefined}>
-				<DisabledContext value={isSpent}>
+				<DisabledContext value={isDisabled}>
 					<Control isSpent={isSpent}>{children}</Control>
 				</DisabledContext>
 			</View>

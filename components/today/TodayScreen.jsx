@@ -25,7 +25,6 @@ export function TodayScreen() {
 	return (
 		<Screen
 			isTab
-			expectsMessages
 			actions={<QuickAddButton shown={shown} show={show} />}
 			title={t('common.tabs.today')}
 			subtitle={displayName ? t('today.greeting', { name: displayName, date }) : date}

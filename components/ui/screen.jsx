@@ -16,17 +16,17 @@ const CONTENT = 'gap-3 px-4 pb-24 pt-1';
 
 const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-function ScreenMessages(props) {
+function ScreenMessages() {
 	const isFocused = useIsFocused();
 	const isCovered = useOverlays(({ openSheets }) => openSheets > 0);
-	return isFocused && !isCovered && <MessageBar {...props} />;
+	return isFocused && !isCovered && <MessageBar />;
 }
 
 /**
  * A route's frame: its heading, `actions` beside it, and the message bar. All but a tab get a back
  * button. Put a ScreenScroll or a ScreenList inside, then an AddButton if it has one.
  */
-export function Screen({ title, subtitle, isTab = false, expectsMessages, actions, children }) {
+export function Screen({ title, subtitle, isTab = false, actions, children }) {
 	const { t } = useWording();
 	const { top, bottom } = useSafeAreaInsets();
 	return (
@@ -62,7 +62,7 @@ export function Screen({ title, subtitle, isTab = false, expectsMessages, action
 				{actions}
 			</View>
 			<KeyboardRoom>{children}</KeyboardRoom>
-			<ScreenMessages isExpected={expectsMessages} />
+			<ScreenMessages />
 		</View>
 	);
 }
