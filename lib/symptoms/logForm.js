@@ -31,13 +31,11 @@ export const logFormValues = ({ log, symptomTypeId = null }, now) => ({
 });
 
 const startSchema = (stored, now) =>
-	z
-		.object({ choice: z.string(), day: z.string(), time: z.string() })
-		.check(
-			z.refine((start) => isSameStart(start, stored) || startInstant(start, stored, now) <= now, {
-				error: problem('errors.inFuture'),
-			}),
-		);
+	z.object({ choice: z.string(), day: z.string(), time: z.string() }).check(
+		z.refine((start) => isSameStart(start, stored) || startInstant(start, stored, now) <= now, {
+			error: problem('errors.inFuture'),
+		}),
+	);
 
 /** Gives minutes, `'ongoing'` or undefined. */
 const durationSchema = (stored, decimalMark) =>
