@@ -1,2 +1,3 @@
+import './store/travel';
 import './store/reminderHandlers';
 import 'expo-router/entry';
