@@ -1,6 +1,6 @@
 // The one message on screen. It has no timer: it stays until dismissed, replaced or left behind.
 import { t } from 'i18next';
-import { Dimensions } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { announceLiveText } from '@/services/screenReader';
@@ -20,6 +20,8 @@ export function noteTouch({ nativeEvent }) {
 
 /** `undo` is an optional async function; `isError` gives the message the alert role. */
 export function showMessage(text, { undo, isError = false } = {}) {
+	// On iOS the keyboard lies over the message.
+	if (isError) Keyboard.dismiss();
 	useMessage.setState({
 		message: { text, undo, isError, isMirrored: wasTouchedInCorner, shownAt: Date.now() },
 	});

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export const useOverlays = create(() => ({ openSheets: 0, question: null }));
@@ -13,6 +14,8 @@ export function registerSheet() {
 /** Asks `{ title, message, confirmLabel, cancelLabel, destructive }`; resolves true if confirmed. */
 export function confirm(question) {
 	useOverlays.getState().question?.answer(false);
+	// The keyboard would cover its buttons, and take the first tap.
+	Keyboard.dismiss();
 	return new Promise((resolve) => {
 		function answer(isConfirmed) {
 			useOverlays.setState({ question: null });

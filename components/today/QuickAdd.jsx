@@ -1,4 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
 
 import { LazyEntrySheet } from '@/components/journal/LazyEntrySheet';
 import { LazyLogSheet } from '@/components/symptoms/LazyLogSheet';
@@ -38,6 +40,17 @@ export function QuickAdd({ shown, show }) {
 	const isOpen = shown === 'menu';
 	const ChosenSheet = SHEETS[shown]?.Sheet;
 	const close = () => show(null);
+	useFocusEffect(
+		useCallback(() => {
+			if (!isOpen || Platform.OS !== 'android') return;
+			const back = BackHandler.addEventListener('hardwareBackPress', () => {
+				show(null);
+				return true;
+			});
+			return () => back.remove();
+		}, [isOpen, show]),
+	);
+
 	return (
 		<>
 			{isOpen && (

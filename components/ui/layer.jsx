@@ -1,7 +1,7 @@
 import { PortalHost } from '@rn-primitives/portal';
 import { vars } from 'nativewind';
 import { use, useId, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { PALETTES } from '@/constants/palette';
 import { SchemeContext } from '@/hooks/useColors';
@@ -30,6 +30,7 @@ export function Layer({ isTopmost, children }) {
 	const [container, setContainer] = useState(null);
 	const question = useOverlays((overlays) => overlays.question);
 	const { isConcealed, isLocked } = useConcealment();
+	const isAsking = isTopmost && Boolean(question) && !isConcealed;
 	return (
 		<View
 			ref={setContainer}
@@ -39,16 +40,15 @@ export function Layer({ isTopmost, children }) {
 		>
 			<View
 				collapsable={false}
-				aria-hidden={isConcealed}
+				// Only in a browser does the dialog hide what is behind it from the screen reader.
+				aria-hidden={isConcealed || (isAsking && Platform.OS !== 'web')}
 				style={isConcealed ? CONCEALED : undefined}
 				className="w-full max-w-[600px] flex-1 self-center"
 			>
 				{children}
 			</View>
 			{isTopmost && isLocked && <LockScreen />}
-			{isTopmost && question && !isConcealed && (
-				<ConfirmDialog question={question} hostName={hostName} container={container} />
-			)}
+			{isAsking && <ConfirmDialog question={question} hostName={hostName} container={container} />}
 			<PortalHost name={hostName} />
 		</View>
 	);

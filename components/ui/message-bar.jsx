@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useShownMessage } from '@/hooks/useShownMessage';
 import { useWording } from '@/hooks/useWording';
@@ -10,6 +10,9 @@ import { dismissMessage, useMessage } from '@/store/messages';
 import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
+
+// A phone is told to announce each message, and TalkBack would read a live region again.
+const LIVENESS = Platform.OS === 'web' ? 'polite' : 'off';
 
 function Message({ message }) {
 	const { text, undo, shownAt, isError, isMirrored } = message;
@@ -57,7 +60,7 @@ function Message({ message }) {
 export function MessageBar({ since = 0 }) {
 	const message = useShownMessage();
 	return (
-		<View aria-live="polite">
+		<View aria-live={LIVENESS}>
 			{message?.shownAt >= since && <Message key={message.shownAt} message={message} />}
 		</View>
 	);

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConcealment } from '@/hooks/useConcealment';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
 import { useWording } from '@/hooks/useWording';
-import { registerSheet } from '@/store/overlays';
+import { registerSheet, useOverlays } from '@/store/overlays';
 import { Button, IconButton } from './button';
 import { KeyboardRoom, SCROLL_AROUND_KEYBOARD } from './keyboard-room';
 import { Layer } from './layer';
@@ -34,6 +34,14 @@ export function Sheet({ title, onClose, onSave, scrolls = true, children }) {
 			scroller.current?.scrollTo({ y, animated: !isStill }),
 		);
 
+	// A Modal keeps Android's Back to itself, even from a question on top of it.
+	function goBack() {
+		if (isConcealed) return;
+		const { question } = useOverlays.getState();
+		if (question) question.answer(false);
+		else onClose();
+	}
+
 	return (
 		<Modal
 			aria-label={isConcealed ? undefined : title}
@@ -41,7 +49,7 @@ export function Sheet({ title, onClose, onSave, scrolls = true, children }) {
 			presentationStyle="pageSheet"
 			statusBarTranslucent
 			navigationBarTranslucent
-			onRequestClose={() => isConcealed || onClose()}
+			onRequestClose={goBack}
 		>
 			<Layer isTopmost>
 				{/* An iOS page sheet already starts below the status bar. */}
