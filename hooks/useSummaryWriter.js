@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { onBackground } from '@/services/appState';
+import { keepingAwake } from '@/services/keepAwake';
 import { showFailure } from '@/store/messages';
 import { checkModel } from '@/store/modelDownload';
 import { wasKilledWhileWriting, writeSummary } from '@/store/summaryWriting';
@@ -35,7 +36,7 @@ export function useSummaryWriter() {
 		const { signal } = run.current;
 		const show = (next) => signal.aborted || setState(next);
 		show({ share: 0 });
-		writeSummary(range, signal, (share) => show({ share })).then(
+		keepingAwake(writeSummary(range, signal, (share) => show({ share }))).then(
 			(draft) => show({ draft }),
 			() => {
 				show({ setback: 'failed' });

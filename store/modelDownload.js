@@ -2,6 +2,7 @@
 import { t } from 'i18next';
 import { create } from 'zustand';
 
+import { keepingAwake } from '@/services/keepAwake';
 import { announce } from '@/services/screenReader';
 import { summarizer } from '@/services/summarizer';
 
@@ -24,10 +25,8 @@ export async function downloadModel() {
 	const { signal } = (download = new AbortController());
 	useModelDownload.setState({ status: 'downloading', percent: 0, failure: null });
 	try {
-		await summarizer.downloadModel(
-			(share) => useModelDownload.setState({ percent: Math.floor(100 * share) }),
-			signal,
-		);
+		const showShare = (share) => useModelDownload.setState({ percent: Math.floor(100 * share) });
+		await keepingAwake(summarizer.downloadModel(showShare, signal));
 		useModelDownload.setState({ status: 'ready' });
 		announce(t('summary.model.ready'));
 	} catch (error) {

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -13,8 +12,6 @@ import { announce } from '@/services/screenReader';
 export function Progress({ label, share, hint, onCancel }) {
 	const { t } = useWording();
 	const colors = useColors();
-	// The screen's timeout would send the app to the background, which stops the work.
-	useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 	useEffect(() => {
 		announce(label);
 	}, [label]);

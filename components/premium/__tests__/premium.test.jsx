@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { printToFileAsync } from 'expo-print';
 import { File, Paths } from 'expo-file-system';
 
@@ -16,7 +16,10 @@ import { model } from '@/testing/summarizer';
 
 jest.mock('@/services/billing', () => require('@/testing/billing'));
 jest.mock('@/services/summarizer', () => require('@/testing/summarizer'));
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+	activateKeepAwakeAsync: jest.fn(),
+	deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 beforeEach(() => {
@@ -239,14 +242,26 @@ describe('the Health Summary', () => {
 		expectText(/the app left the screen/);
 	});
 
-	test('the screen is kept on once the model writes', async () => {
+	test('the screen is kept on for a download, on any page, and while the model writes', async () => {
+		const holders = new Set();
+		activateKeepAwakeAsync.mockImplementation(async (tag) => holders.add(tag));
+		deactivateKeepAwake.mockImplementation(async (tag) => holders.delete(tag));
+		Object.assign(model, { isDownloaded: false, isSlow: true });
 		await openWithPremium('/summary');
-		useKeepAwake.mockClear();
-		model.isSlow = true;
-		await press('7 days', 'radio');
-		expect(useKeepAwake).not.toHaveBeenCalled();
+		await press(/^Download/);
+		await press('Back');
+		expect(holders.size).toBe(1);
+
+		await relaunchApp({ url: '/summary' });
+		await press('Cancel');
+		expect(holders.size).toBe(0);
+
+		model.isDownloaded = true;
+		await relaunchApp({ url: '/summary' });
 		await press('Generate');
-		expect(useKeepAwake).toHaveBeenCalled();
+		expect(holders.size).toBe(1);
+		await press('Cancel');
+		expect(holders.size).toBe(0);
 	});
 
 	test('a kill for low memory is reported once, at the next visit', async () => {
