@@ -4,15 +4,14 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Heading } from '@/components/ui/text';
-import { useToday } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { excerpt } from '@/lib/journal/excerpt';
 import { dayName } from '@/lib/journal/wording';
 import { EntryHead, EntryTags, MarkedText } from './EntryParts';
 
 function DayLink({ day }) {
-	const { t, format } = useWording();
-	const name = dayName(day, useToday(), { t, format });
+	const { t, format, today } = useWording();
+	const name = dayName(day, today, { t, format });
 	return (
 		<Tap
 			href={`/day/${day}`}

@@ -1,5 +1,4 @@
 import { Row } from '@/components/ui/row';
-import { useToday } from '@/hooks/useClock';
 import { useNames } from '@/hooks/useSymptomNames';
 import { useWording } from '@/hooks/useWording';
 import { logLines } from '@/lib/symptoms/wording';
@@ -7,9 +6,9 @@ import { Severity } from './Severity';
 
 /** One log, which a tap opens. Among logs of one type, `byDate` titles it by its time instead. */
 export function LogRow({ log, byDate, shownDay, onOpen, className }) {
-	const { t, format } = useWording();
+	const { t, format, today } = useWording();
 	const name = useNames('symptomTypes').get(log.symptomTypeId);
-	const context = { today: useToday(), shownDay, triggerNames: useNames('triggers') };
+	const context = { today, shownDay, triggerNames: useNames('triggers') };
 	const [when, ...rest] = logLines(log, context, { t, format });
 	const spoken = [t('symptoms.log.spoken', { name, severity: log.severity }), when, ...rest];
 	return (

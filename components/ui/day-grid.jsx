@@ -2,7 +2,6 @@ import { createContext, use } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { useToday } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { Tap } from './tap';
@@ -34,8 +33,8 @@ function Weekdays() {
 }
 
 function Day({ date: { dateString: day, day: number } }) {
-	const { t, format } = useWording();
-	const isToday = useToday() === day;
+	const { t, format, today } = useWording();
+	const isToday = today === day;
 	const { selected, min, max, markOf, onPick } = use(DaysContext);
 	const isSelected = day === selected;
 	const isOutside = day < min || day > max;

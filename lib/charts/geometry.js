@@ -5,7 +5,7 @@ import { dayFromNumber, dayNumber, daysBetween, lengthOf } from '../days';
 const INSET = 8;
 const WIDEST_BAR = 24;
 
-export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 const round = (value) => Math.round(value * 10) / 10;
 const at = (x, y) => `${round(x)} ${round(y)}`;
 
