@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import { FAILURE_NOTICE_ID, SNOOZE_MINUTES } from '@/constants/reminders';
 import { MINUTE_MS } from '@/lib/days';
-import { subjectDays, subjectDoses } from '@/lib/reminders/subject';
+import { isOutdated, subjectDays, subjectDoses } from '@/lib/reminders/subject';
 import { currentSnoozes } from '@/lib/reminders/wanted';
 import { deviceLanguage } from '@/services/region';
 import { schedule } from '@/services/reminders';
@@ -32,8 +32,10 @@ const snooze = (doses) =>
 	});
 
 async function pressButton(button, subject) {
-	const covered = subjectDoses(subject, await readRecords('doseEvents', subjectDays(subject)));
-	if (!covered.length) throw new Error('The reminder’s doses are gone');
+	const doses = await readRecords('doseEvents', subjectDays(subject));
+	const covered = subjectDoses(subject, doses);
+	if (isOutdated(covered, { medicines: await readRecords('medicines'), doses }, Date.now()))
+		throw new Error('The reminder is out of date');
 	await (button === 'snooze' ? snooze(covered) : answerDoses(covered, button));
 }
 

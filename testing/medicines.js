@@ -50,6 +50,8 @@ export const addPlan = (...steps) =>
 export const storedDoses = async (range) =>
 	sortedBy(await readRecords('doseEvents', range), (dose) => dose.scheduledAt ?? dose.actedAt);
 
+export const storedDays = async (range) => (await storedDoses(range)).map((dose) => dose.day);
+
 export const dosesOn = (day) => storedDoses({ from: day, to: day });
 
 /** At a local time, answers the first dose of a day, by default that same day. */

@@ -78,6 +78,15 @@ test('a button does not overwrite an answer that was given in the app', async ()
 	expect(await storedDoses()).toMatchObject([{ status: 'skipped' }]);
 });
 
+test('yesterday’s reminder records nothing, and a notice says so', async () => {
+	const reminder = await reminderFor([medicine('Baclofen')]);
+	await notifications.advanceTo('2027-02-11T07:55');
+	await notifications.press(reminder, 'taken');
+	await notifications.advanceTo('2027-02-11T07:56');
+	expect(notifications.shown()).toMatchObject([{ id: FAILURE_NOTICE_ID }]);
+	expect((await storedDoses())[0].actedAt).toBeUndefined();
+});
+
 test('a snooze survives re-arming, comes back in the user’s language, and can then be answered', async () => {
 	await notifications.press(await reminderFor([medicine('Baclofen')], { locale: 'fr' }), 'snooze');
 	await closeApp();
