@@ -91,9 +91,11 @@ export const doseFormSchema = (isFuture) =>
 			),
 		);
 
-export const moveFormSchema = (isFuture) =>
-	z
-		.object({ day, slot: time })
-		.check(rule('slot', 'doses.move.passed', (place) => isFuture(place.day, place.slot)));
+/** `min` and `max` are the first and last day that the dose can move to; `max` is optional. */
+export const moveFormSchema = (isFuture, { min, max }) =>
+	z.object({ day, slot: time }).check(
+		rule('day', 'doses.move.outside', (place) => place.day >= min && !(place.day > max)),
+		rule('slot', 'doses.move.passed', (place) => isFuture(place.day, place.slot)),
+	);
 
 export const siteFormSchema = z.object({ site: doseNoteFields.site });

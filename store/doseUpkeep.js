@@ -16,7 +16,7 @@ const byMedicine = (doses) => groupInto(doses.filter(isScheduled), (dose) => dos
 const planKey = ({ id, updatedAt }) => `${id} ${updatedAt}`;
 
 /** medicine id → its latest scheduled doses, enough of them to reconcile each of `medicines`. */
-export async function readLatestDoses({ read, now }, medicines) {
+async function readLatestDoses({ read, now }, medicines) {
 	for (let reach = FIRST_REACH_DAYS; ; reach *= 2) {
 		const from = shiftDay(dayOf(now), -reach);
 		const doses = byMedicine(await read('doseEvents', { from }));
@@ -26,8 +26,11 @@ export async function readLatestDoses({ read, now }, medicines) {
 	}
 }
 
+export const readLatestDosesOf = async (transaction, medicine) =>
+	(await readLatestDoses(transaction, [medicine])).get(medicine.id) ?? [];
+
 /** Writes `{ saved, removed }` doses and returns those saved. A damaged month gets no new dose. */
-export function writeDoses({ put, remove, damagedShelves }, { saved, removed = [] }) {
+export function writeDoses({ put, remove, damagedShelves }, { saved = [], removed = [] }) {
 	const damaged = damagedShelves('doseEvents');
 	removed.forEach((dose) => remove('doseEvents', dose.id));
 	return saved

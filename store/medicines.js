@@ -1,14 +1,13 @@
-import { dayOf } from '@/lib/days';
 import { todayAfterEdit, todayAfterResume } from '@/lib/medicines/changeDay';
+import { rebookedDoses } from '@/lib/medicines/moves';
 import {
-	editedMedicine,
 	newMedicine,
-	rebookedDoses,
+	planEdit,
 	resumedMedicine,
 	stoppedMedicine,
 } from '@/lib/medicines/revisePlan';
 import { readRecords, transact } from './data';
-import { readLatestDoses, updateDoses, writeDoses } from './doseUpkeep';
+import { readLatestDosesOf, updateDoses, writeDoses } from './doseUpkeep';
 
 /** `fields` are a medicine's own, with its plan as `steps`. Resolves with the stored medicine. */
 export const addMedicine = (fields) =>
@@ -18,44 +17,52 @@ export const addMedicine = (fields) =>
 		return medicine;
 	});
 
-/** Stores `revise(medicine, now, transaction)`, with `decideToday` giving the changes to today's doses. */
+/**
+ * Stores `revise(medicine, doses, transaction)`, which is given the medicine's latest doses.
+ * `decideToday` then gives the changes to today's.
+ */
 const changeMedicine = (id, revise, decideToday) =>
 	transact(async (transaction) => {
 		const { read, put, now } = transaction;
 		// The days so far get their doses from the plan as it was.
 		await updateDoses(transaction);
 		const stored = (await read('medicines')).find((medicine) => medicine.id === id);
-		const medicine = put('medicines', await revise(stored, now, transaction));
-		if (decideToday && medicine.active) {
-			const doses = (await readLatestDoses(transaction, [medicine])).get(id) ?? [];
-			writeDoses(transaction, decideToday(medicine, doses, +now));
-		}
+		const readDoses = (medicine) => readLatestDosesOf(transaction, medicine);
+		const medicine = put('medicines', revise(stored, await readDoses(stored), transaction));
+		if (decideToday && medicine.active)
+			writeDoses(transaction, decideToday(medicine, await readDoses(medicine), +now));
 		await updateDoses(transaction);
 		return medicine;
 	});
 
 /** Takes the same `fields` as `addMedicine`; `steps` stand for the medicine's `editableSteps`. */
 export const editMedicine = (id, fields) =>
-	changeMedicine(id, (medicine, now) => editedMedicine(medicine, fields, now), todayAfterEdit);
+	changeMedicine(
+		id,
+		(medicine, doses, transaction) => {
+			const { edited, replaced } = planEdit(medicine, fields, doses, +transaction.now);
+			writeDoses(transaction, { removed: doses.filter((dose) => replaced.includes(dose)) });
+			return edited;
+		},
+		todayAfterEdit,
+	);
 
 export const stopMedicine = (id) =>
-	changeMedicine(id, async (medicine, now, { read }) =>
-		stoppedMedicine(medicine, now, await read('doseEvents', { from: dayOf(now) })),
-	);
+	changeMedicine(id, (medicine, doses, { now }) => stoppedMedicine(medicine, doses, +now));
 
 export const resumeMedicine = (id) =>
 	changeMedicine(
 		id,
-		(medicine, now, transaction) => {
-			writeDoses(transaction, { saved: rebookedDoses(medicine, now) });
-			return resumedMedicine(medicine, now);
+		(medicine, _, transaction) => {
+			writeDoses(transaction, { saved: rebookedDoses(medicine, +transaction.now) });
+			return resumedMedicine(medicine, transaction.now);
 		},
 		todayAfterResume,
 	);
 
 /** Records how many doses are left as of now. Without a count, the supply is no longer followed. */
 export const countSupply = (id, count) =>
-	changeMedicine(id, (medicine, now) => ({
+	changeMedicine(id, (medicine, _, { now }) => ({
 		...medicine,
 		supply: count == null ? undefined : { count, countedAt: now.toISOString() },
 	}));

@@ -97,3 +97,8 @@ export async function returnAt(now) {
 	jest.setSystemTime(new Date(now));
 	await setAppState('active');
 }
+
+export const shown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+/** The button with this name, or null. */
+export const button = (name) => screen.queryByRole('button', { name });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/useWording';
-import { canBeMoved, lastSites } from '@/lib/medicines/agenda';
+import { lastSites } from '@/lib/medicines/agenda';
 import { placeOf } from '@/lib/medicines/doseStatus';
 import { isSpacedOut, nearestStep } from '@/lib/medicines/steps';
 import { lastSitesText } from '@/lib/medicines/wording';
@@ -16,7 +16,7 @@ import { doseName } from './AnswerRow';
 export function DoseExtras({ entry, onOpen }) {
 	const wording = useWording();
 	const { t } = wording;
-	const { dose, medicine, taken } = entry;
+	const { dose, medicine, taken, isMovable } = entry;
 	const isInjection = medicine.form === 'injection';
 	if (!isInjection && !isSpacedOut(nearestStep(medicine, placeOf(dose).day))) return null;
 
@@ -38,7 +38,7 @@ export function DoseExtras({ entry, onOpen }) {
 				</Text>
 			)}
 			<View className="min-h-12 flex-row flex-wrap items-start gap-x-2">
-				{canBeMoved(medicine, dose) && action('move', t('doses.move.title'))}
+				{isMovable && action('move', t('doses.move.title'))}
 				{isInjection && dose.status === 'taken' && action('site', t('doses.site'))}
 				{dose.takenOn && action('answer', t('doses.changeDay'))}
 			</View>

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 
 import { lazyComponent } from '@/components/ui/lazy';
 import { useNow, useToday } from '@/hooks/useClock';
@@ -6,8 +7,10 @@ import { useLingering } from '@/hooks/useLingering';
 import { useDeviceValue } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
 import { DAY_MS } from '@/lib/days';
-import { catchUpStart, gapOf } from '@/lib/medicines/catchUp';
+import { catchUpStart, gapOf, isUnseen } from '@/lib/medicines/catchUp';
 import { hasDosesAhead } from '@/lib/medicines/steps';
+import { isInForeground, onForeground } from '@/services/appState';
+import { noteGapsSeen } from '@/store/doses';
 import { CatchUpCard } from './CatchUpCard';
 import { ZoneNotice } from './ZoneNotice';
 
@@ -19,7 +22,17 @@ const ZONE_NOTICE_MS = 2 * DAY_MS;
 function useGap(medicines) {
 	const now = useNow();
 	const today = useToday();
-	const start = catchUpStart(useDeviceValue('doseGaps'), today);
+	const gaps = useDeviceValue('doseGaps');
+	useFocusEffect(
+		useCallback(() => {
+			if (!gaps?.some(isUnseen)) return;
+			// A failed write only keeps the card for longer.
+			const note = () => noteGapsSeen().catch(() => {});
+			if (isInForeground()) note();
+			return onForeground(note);
+		}, [gaps]),
+	);
+	const start = catchUpStart(gaps, today);
 	const from = useDeviceValue('catchUpPutOffOn') === today ? undefined : start;
 	const doses = useRecords('doseEvents', { from: from ?? today });
 	return useMemo(

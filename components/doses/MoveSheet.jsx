@@ -8,13 +8,13 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWording } from '@/hooks/useWording';
 import { localDate } from '@/lib/days';
 import { slotOf } from '@/lib/medicines/doseStatus';
-import { moveLimits } from '@/lib/medicines/upcoming';
+import { moveLimits } from '@/lib/medicines/moves';
 import { doseTitle, dueText } from '@/lib/medicines/wording';
 import { moveFormSchema } from '@/schemas/medicineForms';
 import { moveDose } from '@/store/doses';
 import { isFuture, showUndoable } from './answers';
 
-const SCHEMA = moveFormSchema((day, time) => isFuture(localDate(day, time)));
+const isStillToCome = (day, time) => isFuture(localDate(day, time));
 
 export default function MoveSheet({ medicine, dose, onClose }) {
 	const wording = useWording();
@@ -22,7 +22,7 @@ export default function MoveSheet({ medicine, dose, onClose }) {
 	const doses = useLatestDosesOf(medicine);
 	const limits = moveLimits(medicine, dose, doses, useNow());
 	const day = dose.day > limits.min ? dose.day : limits.min;
-	const form = useSchemaForm(SCHEMA, { day, slot: slotOf(dose) });
+	const form = useSchemaForm(moveFormSchema(isStillToCome, limits), { day, slot: slotOf(dose) });
 	const save = async (place) =>
 		showUndoable(
 			t('doses.move.done', { when: dueText(place, wording) }),

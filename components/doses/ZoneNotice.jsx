@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { useNow } from '@/hooks/useClock';
 import { useLatestDoses } from '@/hooks/useDoses';
 import { useWording } from '@/hooks/useWording';
 import { gapToNextDose } from '@/lib/medicines/upcoming';
@@ -14,8 +15,11 @@ export function ZoneNotice({ medicines }) {
 	const wording = useWording();
 	const { t } = wording;
 	const doses = useLatestDoses(medicines) ?? [];
-	const gaps = byName(medicines).flatMap(({ id, name }) => {
-		const gap = gapToNextDose(doses.filter((dose) => dose.medicineId === id));
+	const now = useNow();
+	const gaps = byName(medicines).flatMap((medicine) => {
+		const { id, name } = medicine;
+		const own = doses.filter((dose) => dose.medicineId === id);
+		const gap = gapToNextDose(medicine, own, now);
 		if (!gap || gap.hours > LONGEST_GAP_HOURS) return [];
 		return t('doses.zone.gap', { name, when: dueText(gap.next, wording), count: gap.hours });
 	});

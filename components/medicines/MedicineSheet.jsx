@@ -7,15 +7,18 @@ import { Bound, FormSheet } from '@/components/ui/form';
 import { SwitchField } from '@/components/ui/switch-field';
 import { TextField } from '@/components/ui/text-field';
 import { MEDICINE_FORMS } from '@/constants/medicines';
+import { useLatestDosesOf } from '@/hooks/useDoses';
 import { useRecords } from '@/hooks/useRecords';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWording } from '@/hooks/useWording';
+import { isScheduled } from '@/lib/medicines/doseStatus';
 import { medicineValues } from '@/lib/medicines/formValues';
 import { isAsNeeded } from '@/lib/medicines/steps';
 import { medicineFormSchema } from '@/schemas/medicineForms';
 import { addMedicine, editMedicine } from '@/store/medicines';
 import { showMessage } from '@/store/messages';
 import { confirmNamesake } from './confirmNamesake';
+import { confirmReplacedMoves } from './confirmReplacedMoves';
 import { PlanFields } from './PlanFields';
 import { PlanPreview } from './PlanPreview';
 
@@ -24,6 +27,7 @@ export default function MedicineSheet({ medicine, onClose }) {
 	const wording = useWording();
 	const { t, format, today } = wording;
 	const medicines = useRecords('medicines');
+	const doses = useLatestDosesOf(medicine).filter(isScheduled);
 	const initial = medicineValues(medicine, today);
 	const form = useSchemaForm(medicineFormSchema(format.decimalMark()), initial);
 	const steps = useWatch({ control: form.control, name: 'steps' });
@@ -38,6 +42,7 @@ export default function MedicineSheet({ medicine, onClose }) {
 		const isNewName = fields.name !== medicine?.name;
 		const named = { id: medicine?.id, name: fields.name };
 		if (isNewName && !(await confirmNamesake(named, medicines, wording))) return false;
+		if (medicine && !(await confirmReplacedMoves(medicine, fields, doses, wording))) return false;
 		await (medicine ? editMedicine(medicine.id, fields) : addMedicine(fields));
 		showMessage(t('medicines.saved', { name: fields.name }));
 	}
@@ -71,7 +76,7 @@ export default function MedicineSheet({ medicine, onClose }) {
 			{!steps.every(isAsNeeded) && (
 				<Bound name="remindersOn" input={SwitchField} label={t('medicines.reminders')} />
 			)}
-			<PlanPreview medicine={medicine} />
+			<PlanPreview medicine={medicine} doses={doses} />
 		</FormSheet>
 	);
 }

@@ -59,7 +59,7 @@ export function PlanCard({ medicine, onOpen }) {
 					{notes.filter(Boolean).join('\n')}
 				</Text>
 			</View>
-			{next && canBeMoved(medicine, next) && (
+			{next && canBeMoved(medicine, next, doses, today) && (
 				<Button
 					variant="secondary"
 					icon="calendar"

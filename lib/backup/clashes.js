@@ -29,7 +29,7 @@ export function medicineClashes(stored, imported, now) {
 function stopped(medicine, now) {
 	// Never earlier than the file's copy, or merging it again would start the medicine again.
 	const updatedAt = [now.toISOString(), medicine.updatedAt ?? ''].sort()[1];
-	return { ...stoppedMedicine(medicine, now), updatedAt };
+	return { ...stoppedMedicine(medicine, [], now), updatedAt };
 }
 
 /** Both sides' medicines. `choices` maps a clash's key to the side that stays active. */

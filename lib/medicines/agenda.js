@@ -1,9 +1,17 @@
 // What Today says about each dose. At most one dose of a medicine is ever due or overdue.
-import { DAY_MS, dayOf, HOUR_MS, shiftDay } from '@/lib/days';
+import { DAY_MS, dayOf, daysBetween, HOUR_MS, shiftDay } from '@/lib/days';
 import { groupInto, sortedBy } from '@/lib/lists';
 import { byName } from '@/lib/records';
 import { dueTime, isAnswered, isMissed, isScheduled, placeOf, slotOf, takenAt } from './doseStatus';
-import { daysApart, isAsNeeded, isSpacedOut, nearestStep, stepOn, stepsOf } from './steps';
+import {
+	daysApart,
+	endsBefore,
+	isAsNeeded,
+	isSpacedOut,
+	nearestStep,
+	stepOn,
+	stepsOf,
+} from './steps';
 
 const DUE_EARLY_MS = HOUR_MS;
 export const RECENT_DAYS = 31;
@@ -16,11 +24,15 @@ function reachOf(medicine, today) {
 	const isInjection = medicine.form === 'injection';
 	if (isInjection && isAsNeeded(stepOn(medicine, today))) return AS_NEEDED_SITE_DAYS;
 	const intervals = isInjection ? SITES_SHOWN : 1;
-	const reach = (step) => intervals * daysApart(step);
-	const steps = stepsOf(medicine)
-		.filter((step) => isSpacedOut(step) && step.startDate <= today)
-		.filter((step) => !step.endDate || shiftDay(step.endDate, reach(step)) >= today);
-	return Math.max(0, ...steps.map(reach));
+	const reaches = stepsOf(medicine).map((step, index, steps) => {
+		if (!isSpacedOut(step) || step.startDate > today) return 0;
+		const reach = intervals * daysApart(step);
+		const daysOver = endsBefore(step, today) ? daysBetween(step.endDate, today) : 0;
+		// Its last dose stays the latest for as long as the next step has not begun.
+		if (steps[index + 1]?.startDate > today) return reach + daysOver;
+		return daysOver <= reach ? reach : 0;
+	});
+	return Math.max(...reaches);
 }
 
 /** Those of `medicines` whose latest doses may be older than the recent days. */
@@ -34,8 +46,12 @@ export const lookBackFrom = (medicines, today) =>
 		-RECENT_DAYS - Math.max(0, ...medicines.map((medicine) => reachOf(medicine, today))),
 	);
 
-export const canBeMoved = (medicine, dose) =>
+const canWait = (medicine, dose) =>
 	medicine.active && !isAnswered(dose) && isSpacedOut(nearestStep(medicine, placeOf(dose).day));
+
+/** A spaced-out dose can be moved until the day of the next among the medicine's `doses`. */
+export const canBeMoved = (medicine, dose, doses, today) =>
+	canWait(medicine, dose) && !doses.some(({ day }) => day > dose.day && day <= today);
 
 /** An unanswered dose's phase, or null if Today does not show it. */
 function phaseOf(medicine, [previous, dose, next], now, today) {
@@ -51,7 +67,7 @@ function phaseOf(medicine, [previous, dose, next], now, today) {
 	const isOvertaken = Boolean(next) && isAnswered(next);
 	const isStale = isOvertaken || now >= (at + nextAt) / 2 || dose.offered || !medicine.active;
 	if (!isMissed(dose, now)) return isStale ? 'question' : 'due';
-	if (canBeMoved(medicine, dose) && now < nextAt && !isOvertaken)
+	if (canWait(medicine, dose) && now < nextAt && !isOvertaken)
 		return isStale ? 'question' : 'overdue';
 	return dose.day === today ? 'question' : null;
 }
@@ -71,9 +87,9 @@ export const countInLastDay = (taken, now) =>
 	taken.filter((dose) => now - Date.parse(takenAt(dose)) < DAY_MS).length;
 
 /**
- * Today's `{ dose, medicine, phase, taken }` entries in order of time. `phase` is `due`, `overdue`,
- * `question`, `later` or `answered`, and `taken` is the medicine's `takenDoses`. `held` maps a dose
- * that was just answered to the phase that it had, so that its row stays where it is.
+ * Today's `{ dose, medicine, phase, taken, isMovable }` entries in order of time. `phase` is `due`,
+ * `overdue`, `question`, `later` or `answered`, and `taken` is the medicine's `takenDoses`. `held`
+ * maps a dose that was just answered to the phase that it had, so that its row stays where it is.
  */
 export function agendaOf(medicines, doses, now, held = new Map()) {
 	const today = dayOf(now);
@@ -89,7 +105,9 @@ export function agendaOf(medicines, doses, now, held = new Map()) {
 			const phase = isAnswered(dose)
 				? (held.get(dose.id) ?? (dose.day === today && 'answered'))
 				: phaseOf(medicine, [scheduled[index - 1], dose, scheduled[index + 1]], now, today);
-			if (phase) entries.push({ dose, medicine, phase, taken });
+			if (!phase) return;
+			const isMovable = canBeMoved(medicine, dose, scheduled, today);
+			entries.push({ dose, medicine, phase, taken, isMovable });
 		});
 	}
 	return sortedBy(entries, ({ dose }) => dose.day + slotOf(dose));

@@ -7,14 +7,23 @@ import { isMissed, isNotRecorded, isScheduled, slotOf } from './doseStatus';
 // A gap that nobody can fill in should not be asked about for ever.
 const ASKED_FOR_DAYS = 7;
 
-const stillAsked = (gaps = [], today) =>
-	gaps.filter(({ foundOn }) => foundOn > shiftDay(today, -ASKED_FOR_DAYS));
+/** A gap is `{ from, foundOn }`. A reminder can wake the app, so `foundOn` waits for its user. */
+export const isUnseen = (gap) => !gap.foundOn;
 
-/** The remembered gaps, `{ from, foundOn }`, with one more for doses that were just missed. */
+const stillAsked = (gaps = [], today) =>
+	gaps.filter((gap) => isUnseen(gap) || gap.foundOn > shiftDay(today, -ASKED_FOR_DAYS));
+
+/** The remembered gaps, with the doses that were just missed in the one that is still unseen. */
 export function withGap(gaps, missed, today) {
-	const [from] = missed.map((dose) => dose.day).sort();
-	return [...stillAsked(gaps, today), { from, foundOn: today }];
+	const asked = stillAsked(gaps, today);
+	const [from] = [
+		...asked.filter(isUnseen).map((gap) => gap.from),
+		...missed.map((dose) => dose.day),
+	].sort();
+	return [...asked.filter((gap) => !isUnseen(gap)), { from }];
 }
+
+export const seenGaps = (gaps, today) => gaps?.map((gap) => ({ foundOn: today, ...gap }));
 
 /** The first day that Today still asks about, if any. */
 export const catchUpStart = (gaps, today) =>

@@ -1,10 +1,10 @@
 // On the day of a change the plan makes no doses by itself: these rules decide that day's.
-import { dayOf, instantAt } from '@/lib/days';
-import { dueTime, isAhead, placeOf, slotOf } from './doseStatus';
+import { dayOf } from '@/lib/days';
+import { dueTime, isAhead, pendingAt, placeOf, slotOf } from './doseStatus';
 import { pairTimes } from './pairTimes';
 import { newDose } from './reconcile';
 import { timesOn } from './slots';
-import { stepOn } from './steps';
+import { anchorOf, stepOn } from './steps';
 
 /**
  * Today's `{ saved, removed }` doses after an edit, which never adds one. A dose takes its new
@@ -21,7 +21,7 @@ export function todayAfterEdit(medicine, doses, now) {
 	const open = displaced.filter((dose) => isAhead(dose, now));
 	const retimed = (dose) => {
 		const slot = newTimes.get(slotOf(dose));
-		return slot ? [{ ...dose, slot, scheduledAt: instantAt(today, slot) }] : [];
+		return slot ? [pendingAt(dose, { day: today, slot })] : [];
 	};
 	return {
 		saved: open.flatMap(retimed).filter((dose) => isAhead(dose, now)),
@@ -32,12 +32,17 @@ export function todayAfterEdit(medicine, doses, now) {
 /** Today's doses after a restart: those still ahead, and never more than the plan has in a day. */
 export function todayAfterResume(medicine, doses, now) {
 	const today = dayOf(now);
-	const existing = doses.filter((dose) => placeOf(dose).day === today).map(slotOf);
+	const step = stepOn(medicine, today);
+	// An edit may have started a new interval from a dose that was taken late today.
+	const startsInterval = step?.scheduleType === 'intervalDays' && anchorOf(step) === today;
+	const isTodays = (dose) =>
+		[placeOf(dose).day, dose.day, startsInterval && dose.takenOn].includes(today);
+	const existing = doses.filter(isTodays).map(slotOf);
 	const times = timesOn(medicine, today, doses, now);
 	const covered = new Set(pairTimes(existing.sort(), times).values());
 	const saved = times
 		.filter((slot) => !covered.has(slot))
-		.map((slot) => newDose(medicine, { day: today, slot, step: stepOn(medicine, today) }))
+		.map((slot) => newDose(medicine, { day: today, slot, step }))
 		.filter((dose) => dueTime(dose) > now);
 	return { saved, removed: [] };
 }

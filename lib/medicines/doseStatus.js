@@ -1,4 +1,12 @@
-import { correctedInstant, dayAndTime, dayOf, HOUR_MS, localDate, timeOf } from '@/lib/days';
+import {
+	correctedInstant,
+	dayAndTime,
+	dayOf,
+	HOUR_MS,
+	instantAt,
+	localDate,
+	timeOf,
+} from '@/lib/days';
 
 export const MISSED_AFTER_MS = 12 * HOUR_MS;
 
@@ -18,11 +26,19 @@ export const isAnswered = ({ status, actedAt }) =>
 /** Pending, and not yet due. */
 export const isAhead = (dose, now) => dose.status === 'pending' && dueTime(dose) > now;
 
+/** Moved to a time that is still to come. */
+export const isRebooked = (dose, now) => Boolean(dose.movedFrom) && isAhead(dose, now);
+
+/** The day that a dose was taken, or its own day if it was not. */
+export const realDayOf = (dose) => dose.takenOn ?? dose.day;
+
 const isPastAnswering = (dose, now) => now - dueTime(dose) >= MISSED_AFTER_MS;
 
 /** A dose's status at `now`, whether or not the stored one has caught up. */
 export const statusAt = (dose, now) =>
 	dose.status === 'pending' && !dose.offered && isPastAnswering(dose, now) ? 'missed' : dose.status;
+
+export const withStatusAt = (dose, now) => ({ ...dose, status: statusAt(dose, now) });
 
 /** Whether a dose counts as missed at `now`, confirmed or not. */
 export const isMissed = (dose, now) => isScheduled(dose) && statusAt(dose, now) === 'missed';
@@ -38,9 +54,7 @@ export const takenAt = (dose) => dose.actedAt ?? dose.scheduledAt;
 
 /** The `{ day, time }` of taking, by the clock of the place where it was taken if that is known. */
 export const takenLocally = (dose) =>
-	dose.takenTime
-		? { day: dose.takenOn ?? dose.day, time: dose.takenTime }
-		: dayAndTime(takenAt(dose));
+	dose.takenTime ? { day: realDayOf(dose), time: dose.takenTime } : dayAndTime(takenAt(dose));
 
 /** The milliseconds of taking that the form's `local` day and time stand for. `dose` is optional. */
 export function takingInstant(dose, local) {
@@ -51,6 +65,15 @@ export function takingInstant(dose, local) {
 }
 
 export const plannedLocally = (dose) => ({ day: dose.day, time: slotOf(dose) });
+
+/** An unanswered dose, due at another day and time. */
+export const pendingAt = (dose, { day, slot }) => ({
+	...dose,
+	day,
+	slot,
+	scheduledAt: instantAt(day, slot),
+	status: 'pending',
+});
 
 /**
  * The dose with this answer, given at the instant `at`, when the clock showed `local`. `pending`

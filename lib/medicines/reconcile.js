@@ -1,9 +1,18 @@
 // Brings one medicine's doses in line with its plan and the clock. Answered doses never change.
 import { DAY_MS, dayOf, instantAt, shiftDay } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
-import { dueTime, hasLapsed, isAhead, isAnswered, placeOf, statusAt } from './doseStatus';
+import {
+	dueTime,
+	hasLapsed,
+	isAhead,
+	isAnswered,
+	pendingAt,
+	placeOf,
+	statusAt,
+	withStatusAt,
+} from './doseStatus';
 import { planSlots, slotFinder } from './slots';
-import { stepOn } from './steps';
+import { stepBehind, stepOn } from './steps';
 
 export const AHEAD_MS = 14 * DAY_MS;
 
@@ -12,7 +21,10 @@ const latest = (...days) => days.filter(Boolean).sort().pop();
 /** The latest dose that was settled before today. Every dose before its day already exists. */
 function lastSettled(doses, now) {
 	const today = dayOf(now);
-	const settled = doses.filter(({ status, day }) => status !== 'pending' && day < today);
+	// One that was brought forward may lie in an earlier step, which still needs its own last dose.
+	const settled = doses.filter(
+		({ status, day, movedFrom }) => status !== 'pending' && day < today && !(movedFrom?.day > day),
+	);
 	return sortedBy(settled, (dose) => dose.scheduledAt).pop();
 }
 
@@ -26,6 +38,14 @@ export function reachesFarEnough(medicine, doses, from, now) {
 	return from < shiftDay(needed, -1);
 }
 
+/** The amount that the plan now gives a dose. A moved one keeps to the step that planned it. */
+export function plannedAmount(medicine, dose) {
+	const step = dose.movedFrom
+		? stepBehind(medicine, dose.movedFrom.day)
+		: stepOn(medicine, dose.day);
+	return step ? step.dose || undefined : dose.dose;
+}
+
 /** An unanswered dose follows the wall clock and the time, and until it is due the plan's amount. */
 function current(medicine, dose, now) {
 	// A missed dose in the future was missed under a clock that was set wrong.
@@ -33,19 +53,12 @@ function current(medicine, dose, now) {
 	const next = { ...dose, status: 'pending' };
 	if (dose.slot) next.scheduledAt = instantAt(dose.day, dose.slot);
 	next.status = statusAt(next, now);
-	const step = isAhead(next, now) && stepOn(medicine, dose.day);
-	if (step) next.dose = step.dose || undefined;
+	if (isAhead(next, now) || dose.offered) next.dose = plannedAmount(medicine, dose);
 	return ['status', 'scheduledAt', 'dose'].every((key) => next[key] === dose[key]) ? dose : next;
 }
 
-export const newDose = (medicine, { day, slot, step }) => ({
-	medicineId: medicine.id,
-	day,
-	slot,
-	scheduledAt: instantAt(day, slot),
-	dose: step.dose || undefined,
-	status: 'pending',
-});
+export const newDose = (medicine, place) =>
+	pendingAt({ medicineId: medicine.id, dose: place.step.dose || undefined }, place);
 
 /** The doses that the plan lacks, and the future ones that it no longer has. */
 function compareWithPlan(medicine, doses, settled, now) {
@@ -67,7 +80,7 @@ function compareWithPlan(medicine, doses, settled, now) {
 		if (stored) unwanted.delete(stored);
 		else if (!hasNext || dueTime(dose) < now + AHEAD_MS) {
 			if (dueTime(dose) < trackedFrom) dose.offered = true;
-			if (!hasLapsed(dose, now)) added.push({ ...dose, status: statusAt(dose, now) });
+			if (!hasLapsed(dose, now)) added.push(withStatusAt(dose, now));
 		}
 		hasNext ||= isAhead(dose, now) && !dose.movedFrom;
 	}
@@ -86,9 +99,11 @@ export function reconcile(medicine, doses, now, { isClosed = false } = {}) {
 		medicine.active && !isClosed
 			? compareWithPlan(medicine, kept, lastSettled(doses, now), now)
 			: { added: [], unwanted: new Set(kept.filter((dose) => isAhead(dose, now))) };
+	// Only a stop or an edit takes away what the user has rebooked.
+	const isDropped = (dose) => unwanted.has(dose) && !(medicine.active && dose.movedFrom);
 
 	return {
-		saved: [...kept.filter((dose) => !stored.has(dose) && !unwanted.has(dose)), ...added],
-		removed: updated.filter((dose) => unwanted.has(dose) || hasLapsed(dose, now)),
+		saved: [...kept.filter((dose) => !stored.has(dose) && !isDropped(dose)), ...added],
+		removed: updated.filter((dose) => isDropped(dose) || hasLapsed(dose, now)),
 	};
 }

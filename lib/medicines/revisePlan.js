@@ -1,8 +1,16 @@
 // Edits, stops and restarts. What a plan said about past days stays as it was.
 import { dayOf, shiftDay } from '@/lib/days';
-import { isAhead } from './doseStatus';
-import { newDose } from './reconcile';
-import { endsBefore, isSameRegimen, nearestStep, stepsOf, withSteps } from './steps';
+import { isAhead, isAnswered, isRebooked, placeOf, realDayOf } from './doseStatus';
+import { givesWay, noteOfMoves, rebookedDoses } from './moves';
+import {
+	anchorOf,
+	endsBefore,
+	isSameRegimen,
+	isSameRhythm,
+	nearestStep,
+	stepsOf,
+	withSteps,
+} from './steps';
 
 /** The steps that an edit may change, as they were entered: those not yet over, or the last. */
 export function editableSteps(medicine, today) {
@@ -27,11 +35,31 @@ const since = (steps, firstDay) =>
 				: { ...step, startDate: firstDay, anchorDate: step.anchorDate ?? step.startDate },
 		);
 
-function revisedSteps(medicine, entered, today) {
+/**
+ * The latest dose's day, if `step` gives the `running` one a new interval and no new start date.
+ * Counted from the old start, a longer interval could bring the next dose days after the last.
+ */
+function newAnchor(step, running, doses, now) {
+	const today = dayOf(now);
+	const isNewInterval =
+		step.scheduleType === 'intervalDays' && !step.fromLastDose && !isSameRhythm(step, running);
+	if (!isNewInterval || step.startDate !== anchorOf(running) || endsBefore(step, today)) return;
+	return doses
+		.filter((dose) => placeOf(dose).day >= step.startDate && (!dose.offered || isAnswered(dose)))
+		.map((dose) => (isAhead(dose, now) ? dose.movedFrom?.day : realDayOf(dose)))
+		.filter((day) => day <= today)
+		.sort()
+		.pop();
+}
+
+function revisedSteps(medicine, [first, ...later], doses, now) {
+	const today = dayOf(now);
 	const steps = stepsOf(medicine);
 	const running = nearestStep(medicine, today);
-	const wasFollowed =
-		running.startDate < today && !(medicine.trackedFrom && dayOf(medicine.trackedFrom) >= today);
+	const anchor = newAnchor(first, running, doses, now);
+	const entered = [{ ...first, startDate: anchor ?? first.startDate }, ...later];
+	const isJustAdded = !anchor && medicine.trackedFrom && dayOf(medicine.trackedFrom) >= today;
+	const wasFollowed = running.startDate < today && !isJustAdded;
 	// A plan that had ended starts again today, so that the break stays in its history.
 	const isReplaced =
 		!isSameRegimen(running, entered[0]) ||
@@ -57,36 +85,30 @@ export const newMedicine = ({ steps, ...fields }, now) =>
 		steps,
 	);
 
-/** The medicine with the form's fields, and with its `editableSteps` replaced by `steps`. */
-export function editedMedicine(medicine, { steps, ...fields }, now) {
-	const today = dayOf(now);
-	return withSteps(
-		{ ...medicine, ...fields, plannedFrom: shiftDay(today, 1) },
-		revisedSteps(medicine, steps, today),
+/**
+ * `edited` is the medicine with the form's fields, and with its `editableSteps` replaced by `steps`.
+ * `replaced` are the moved doses that give way to it. `doses` are its latest scheduled ones.
+ */
+export function planEdit(medicine, { steps, ...fields }, doses, now) {
+	const edited = withSteps(
+		{ ...medicine, ...fields, plannedFrom: shiftDay(dayOf(now), 1) },
+		revisedSteps(medicine, steps, doses, now),
 	);
+	const noted = rebookedDoses(medicine, now);
+	const replaced = [...doses, ...noted].filter(
+		(dose) => isRebooked(dose, now) && givesWay(dose, { medicine, edited, doses }, now),
+	);
+	const rebooked = noteOfMoves(noted.filter((dose) => !replaced.includes(dose)));
+	return { edited: { ...edited, rebooked }, replaced };
 }
 
-/** The plan cannot make a moved dose again, so those among `doses` are noted for a restart. */
-export function stoppedMedicine(medicine, now, doses = []) {
-	const rebooked = doses
-		.filter((dose) => dose.medicineId === medicine.id && dose.movedFrom && isAhead(dose, +now))
-		.map(({ day, slot, movedFrom }) => ({ day, slot, movedFrom }));
-	return {
-		...medicine,
-		active: false,
-		stoppedOn: dayOf(now),
-		rebooked: rebooked.length ? rebooked : undefined,
-	};
-}
-
-/** The moved doses that a stop took away and whose time is still to come. */
-export const rebookedDoses = (medicine, now) =>
-	(medicine.rebooked ?? [])
-		.map(({ movedFrom, ...place }) => ({
-			...newDose(medicine, { ...place, step: nearestStep(medicine, movedFrom.day) }),
-			movedFrom,
-		}))
-		.filter((dose) => isAhead(dose, +now));
+/** Those of its `doses` that were moved are noted for a restart. */
+export const stoppedMedicine = (medicine, doses, now) => ({
+	...medicine,
+	active: false,
+	stoppedOn: dayOf(now),
+	rebooked: noteOfMoves(doses.filter((dose) => isRebooked(dose, now))),
+});
 
 /** The medicine in use again, with the days since it was stopped as a gap in its plan. */
 export function resumedMedicine({ stoppedOn, rebooked, ...medicine }, now) {

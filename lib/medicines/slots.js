@@ -1,9 +1,7 @@
 import { daysBetween, shiftDay, shiftDayByMonths, weekdayOf } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
-import { dueTime, placeOf } from './doseStatus';
-import { endsBefore, isAsNeeded, stepsOf } from './steps';
-
-const anchorOf = (step) => step.anchorDate ?? step.startDate;
+import { dueTime, isAhead, placeOf, realDayOf } from './doseStatus';
+import { anchorOf, endsBefore, isAsNeeded, stepsOf } from './steps';
 
 const afterIntervals = ({ intervalDays, intervalMonths }, day, count) =>
 	intervalMonths
@@ -24,16 +22,20 @@ function* daysFromAnchor(step, from) {
 }
 
 function* daysFromLastDose(step, doses, now) {
-	const happened = doses.filter(
-		(dose) =>
-			(dose.status !== 'pending' || dose.movedFrom || dueTime(dose) <= now) &&
-			placeOf(dose).day >= anchorOf(step) &&
-			!endsBefore(step, placeOf(dose).day),
+	const own = sortedBy(
+		doses.filter(
+			(dose) => placeOf(dose).day >= anchorOf(step) && !endsBefore(step, placeOf(dose).day),
+		),
+		dueTime,
 	);
-	const last = sortedBy(happened, dueTime).pop();
-	yield last ? placeOf(last).day : anchorOf(step);
+	const fixed = own.slice(
+		0,
+		own.findLastIndex((dose) => dose.movedFrom || !isAhead(dose, now)) + 1,
+	);
+	const last = fixed.at(-1);
+	yield* last ? new Set(fixed.map((dose) => placeOf(dose).day)) : [anchorOf(step)];
 
-	let day = last ? (last.takenOn ?? last.day) : anchorOf(step);
+	let day = last ? realDayOf(last) : anchorOf(step);
 	for (;;) {
 		day = afterIntervals(step, day, 1);
 		if (!last || day > last.day) yield day;
@@ -64,6 +66,10 @@ export function* planSlots(medicine, from, doses = [], now = 0) {
 	}
 }
 
+/** The plan's places on the days after a dose, as if it were the latest. */
+export const slotsAfter = (medicine, dose) =>
+	planSlots(medicine, shiftDay(dose.day, 1), [{ ...dose, status: 'missed', movedFrom: undefined }]);
+
 /** The plan's clock times on one day. */
 export function timesOn(medicine, day, doses, now) {
 	const [first] = planSlots(medicine, day, doses, now);
@@ -79,10 +85,10 @@ export function slotFinder(doses) {
 		const { day, slot } = placeOf(dose);
 		bySlot.set(day + slot, dose);
 		if (!dose.movedFrom) continue;
-		movedByDay.set(day, dose);
+		movedByDay.set(day, dose).set(dose.day, dose);
 		bySlot.set(dose.day + dose.slot, dose);
 	}
-	// A moved dose still stands for its day's only dose after the plan's time has changed.
+	// A moved dose stands for the only dose of its old day and of its new one, whatever the time.
 	return ({ day, slot, step }) =>
 		(step.times.length === 1 && movedByDay.get(day)) || bySlot.get(day + slot);
 }

@@ -63,6 +63,13 @@ export function nearestStep(medicine, day) {
 	return steps.find((step) => !endsBefore(step, day)) ?? steps[steps.length - 1];
 }
 
+/** The day that a step's intervals are counted from. */
+export const anchorOf = (step) => step.anchorDate ?? step.startDate;
+
+/** The step that planned a day's doses, or the one that has carried it on since an edit or a pause. */
+export const stepBehind = (medicine, day) =>
+	stepsOf(medicine).findLast((step) => anchorOf(step) <= day) ?? nearestStep(medicine, day);
+
 export const isAsNeeded = (step) => step?.scheduleType === 'asNeeded';
 
 /** Whether the medicine is neither stopped nor past the end of its plan. */
@@ -84,17 +91,20 @@ export function daysApart({ scheduleType, weekdays, intervalDays, intervalMonths
 /** Doses a week or more apart can be overdue, and can be moved. */
 export const isSpacedOut = (step) => Boolean(step) && daysApart(step) >= 7;
 
+const rhythmOf = (step) =>
+	JSON.stringify([
+		step.scheduleType,
+		step.scheduleType === 'weekdays' && [...step.weekdays].sort(),
+		daysApart(step),
+		Boolean(step.intervalMonths),
+		Boolean(step.fromLastDose),
+	]);
+
+/** Whether two steps space their dose days in the same way. */
+export const isSameRhythm = (one, other) => rhythmOf(one) === rhythmOf(other);
+
 /** Whether two steps give the same amount on the same schedule, whatever their dates. */
-export function isSameRegimen(one, other) {
-	const regimen = (step) =>
-		JSON.stringify([
-			step.dose,
-			step.scheduleType,
-			isAsNeeded(step) || step.times,
-			step.scheduleType === 'weekdays' && [...step.weekdays].sort(),
-			daysApart(step),
-			Boolean(step.intervalMonths),
-			Boolean(step.fromLastDose),
-		]);
-	return regimen(one) === regimen(other);
-}
+export const isSameRegimen = (one, other) =>
+	isSameRhythm(one, other) &&
+	one.dose === other.dose &&
+	(isAsNeeded(one) || `${one.times}` === `${other.times}`);

@@ -1,11 +1,10 @@
-import { dayOf, HOUR_MS, shiftDay } from '@/lib/days';
+import { HOUR_MS } from '@/lib/days';
 import { indexById, sortedBy } from '@/lib/lists';
-import { takenDoses } from './agenda';
+import { agendaOf, takenDoses } from './agenda';
 import { todayAfterEdit } from './changeDay';
-import { dueTime, isAhead, isScheduled, placeOf, takenAt } from './doseStatus';
-import { newDose } from './reconcile';
+import { dueTime, isAhead, takenAt } from './doseStatus';
+import { newDose, plannedAmount } from './reconcile';
 import { planSlots, slotFinder } from './slots';
-import { stepOn } from './steps';
 
 const PREVIEWED = 3;
 
@@ -34,29 +33,15 @@ export function previewDoses(medicine, doses, now) {
 	);
 	return sortedBy([...decided, ...planned], dueTime)
 		.slice(0, PREVIEWED)
-		.map((dose) => ({ ...dose, dose: stepOn(medicine, dose.day)?.dose ?? dose.dose }));
+		.map((dose) => ({ ...dose, dose: plannedAmount(medicine, dose) }));
 }
 
-/**
- * The `{ min, max }` days that a dose can move to: from today on, and strictly between the doses
- * before and after it, wherever those were moved to or taken. `doses` are the medicine's latest.
- */
-export function moveLimits(medicine, dose, doses, now) {
-	const { day } = placeOf(dose);
-	const [next] = planSlots(medicine, shiftDay(day, 1), [{ ...dose, status: 'missed' }], now);
-	const daysWhere = (isOnThatSide) =>
-		doses
-			.filter((other) => isScheduled(other) && isOnThatSide(placeOf(other).day))
-			.map((other) => other.takenOn ?? other.day);
-	const before = [shiftDay(dayOf(now), -1), ...daysWhere((other) => other < day)].sort().pop();
-	const [after] = [...(next ? [next.day] : []), ...daysWhere((other) => other > day)].sort();
-	return { min: shiftDay(before, 1), max: after && shiftDay(after, -1) };
-}
-
-/** `{ next, hours }`: a medicine's next pending dose, and the real time since the last one taken. */
-export function gapToNextDose(doses) {
+/** `{ next, hours }`: the next dose to be taken, and the real time since the last one taken. */
+export function gapToNextDose(medicine, doses, now) {
+	const questions = agendaOf([medicine], doses, now).filter(({ phase }) => phase === 'question');
+	const toTake = doses.filter((dose) => !questions.some((entry) => entry.dose === dose));
 	const [last] = takenDoses(doses);
 	const lastTime = last && Date.parse(takenAt(last));
-	const next = last && nextDose(doses, lastTime);
+	const next = last && nextDose(toTake, lastTime);
 	return next ? { next, hours: Math.round((dueTime(next) - lastTime) / HOUR_MS) } : null;
 }

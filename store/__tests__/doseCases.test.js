@@ -11,12 +11,12 @@ import {
 	openAt,
 	startAt,
 	step,
+	storedDays,
 	storedDoses,
 } from '@/testing/medicines';
 import { answerDoses, correctDose, logAsNeededDose, restoreDoses } from '../doses';
 import { editMedicine } from '../medicines';
 
-const days = async (range) => (await storedDoses(range)).map((dose) => dose.day);
 const adherence = async (range) => adherenceOf(await storedDoses(range), Date.now());
 
 async function takeDaily(from, to) {
@@ -57,7 +57,7 @@ describe('editing', () => {
 			{ kind: 'stop', day: '2027-02-05' },
 			{ kind: 'start', day: '2027-03-10' },
 		]);
-		expect(await days({ from: '2027-02-05', to: '2027-03-11' })).toEqual([
+		expect(await storedDays({ from: '2027-02-05', to: '2027-03-11' })).toEqual([
 			'2027-02-05',
 			'2027-03-11',
 		]);
@@ -193,16 +193,16 @@ describe('clocks and calendars', () => {
 		await startAt('2027-01-15T07:00');
 		await addPlan(everyDays(168, { startDate: '2027-01-15' }));
 		await openAt('2027-01-16T09:00');
-		expect(await days()).toEqual(['2027-01-15', '2027-07-02']);
+		expect(await storedDays()).toEqual(['2027-01-15', '2027-07-02']);
 		await openAt('2027-07-03T09:00');
-		expect(await days()).toEqual(['2027-01-15', '2027-07-02', '2027-12-17']);
+		expect(await storedDays()).toEqual(['2027-01-15', '2027-07-02', '2027-12-17']);
 	});
 
 	test('M15: a monthly dose on the 31st falls on the last day of a shorter month', async () => {
 		await startAt('2027-01-31T07:00');
 		await addPlan(everyMonths(1, { startDate: '2027-01-31' }));
 		for (const month of ['02', '03', '04']) await openAt(`2027-${month}-01T09:00`);
-		expect(await days()).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
+		expect(await storedDays()).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
 	});
 
 	test.each([
@@ -212,7 +212,7 @@ describe('clocks and calendars', () => {
 		await startAt('2027-02-01T07:00');
 		await addPlan(everyDays(14, { fromLastDose }));
 		await answerAt('2027-02-03T09:00', { day: '2027-02-01' });
-		expect(await days()).toEqual(['2027-02-01', next]);
+		expect(await storedDays()).toEqual(['2027-02-01', next]);
 	});
 
 	test('M17: five times a day make 70 doses, and 14 days stay ready', async () => {
@@ -255,7 +255,7 @@ describe('real plans', () => {
 			everyMonths(1, { startDate: '2027-03-01' }),
 		);
 		await openAt('2027-04-02T09:00');
-		expect((await days()).map((day) => day.slice(5))).toEqual(
+		expect((await storedDays()).map((day) => day.slice(5))).toEqual(
 			'02-01 02-08 02-15 03-01 04-01 05-01'.split(' '),
 		);
 	});
@@ -266,7 +266,7 @@ describe('real plans', () => {
 			everyMonths(6, { dose: '600 mg', startDate: '2027-08-01', fromLastDose: true }),
 		);
 		await openAt('2027-08-09T09:00');
-		expect(await days()).toEqual(['2027-02-01', '2027-02-15', '2027-08-01', '2028-02-01']);
+		expect(await storedDays()).toEqual(['2027-02-01', '2027-02-15', '2027-08-01', '2028-02-01']);
 		await answerAt('2027-08-10T11:00', { day: '2027-08-01' });
 		expect(await storedDoses({ from: '2027-08-02' })).toMatchObject([
 			{ day: '2028-02-10', dose: '600 mg' },
@@ -281,11 +281,13 @@ describe('real plans', () => {
 		await addPlan(...courses.map(({ from, to }) => step({ startDate: from, endDate: to })));
 		await openAt('2027-03-10T09:00');
 		await openAt('2027-06-01T09:00');
-		expect(await days()).toEqual(courses.flatMap(eachDay));
+		expect(await storedDays()).toEqual(courses.flatMap(eachDay));
 	});
 
 	test('P5: Monday, Wednesday and Friday', async () => {
 		await addPlan(step({ scheduleType: 'weekdays', weekdays: [1, 3, 5] }));
-		expect((await days({ to: '2027-02-08' })).map((day) => +day.slice(8))).toEqual([1, 3, 5, 8]);
+		expect((await storedDays({ to: '2027-02-08' })).map((day) => +day.slice(8))).toEqual([
+			1, 3, 5, 8,
+		]);
 	});
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, press, relaunchApp, wait } from '@/testing/app';
+import { followReminder } from '@/store/reminderActions';
+import { killApp, launchApp, press, relaunchApp, shown, wait } from '@/testing/app';
 import { dosesOn, everyDays, medicineRecord } from '@/testing/medicines';
 
-const shown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const injection = medicineRecord({
 	id: 'injection',
 	name: 'Injection',
@@ -37,6 +37,21 @@ describe('the catch-up card', () => {
 		await press('Taken: Baclofen 10 mg, yesterday at 22:00');
 		shown(/Not included: Baclofen 10 mg, yesterday at 22:00/);
 	});
+
+	test('covers the weeks in which only reminders woke the app, until seven days after it is seen', async () => {
+		await launchApp({ records: { medicines: [medicineRecord({ endDate: '2027-03-02' })] } });
+		await killApp();
+		for (const day of ['2027-02-11', '2027-02-20', '2027-03-03']) {
+			jest.setSystemTime(new Date(`${day}T08:00`));
+			await followReminder({ action: 'delivered' });
+		}
+		for (const now of ['2027-03-20T09:00', '2027-03-26T09:00']) {
+			await relaunchApp({ now });
+			shown('21 doses were not recorded');
+		}
+		await relaunchApp({ now: '2027-03-27T09:00' });
+		expect(screen.queryByText(/were not recorded/)).toBeNull();
+	});
 });
 
 describe('after a change of zone', () => {
@@ -46,6 +61,15 @@ describe('after a change of zone', () => {
 		await press('Took them all');
 		await wait(1000);
 		shown(/Baclofen: today at 08:00, \d+ hours after the last dose you recorded/);
+	});
+
+	test('the gap is to the dose to be taken, not to one that has become a question', async () => {
+		const medicines = [medicineRecord({ times: ['08:00', '14:00', '20:00'] })];
+		await launchApp({ records: { medicines }, now: '2027-02-10T08:00' });
+		await press('Taken: Baclofen 10 mg, 08:00');
+		global.setTimeZone('Asia/Tokyo');
+		await relaunchApp({ now: '2027-02-10T19:00' });
+		shown(/Baclofen: today at 20:00, 4 hours after/);
 	});
 
 	test('an older gap does not hold the notice back', async () => {

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { readRecords } from '@/store/data';
-import { launchApp, press, relaunchApp } from '@/testing/app';
+import { launchApp, press, relaunchApp, shown } from '@/testing/app';
 import { fixtureText } from '@/testing/backups';
 import { dosesOn, medicineRecord } from '@/testing/medicines';
 
-const shown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const records = { medicines: [medicineRecord({ times: ['20:00'] })] };
 
 test('back home, a dose and a symptom show the time of the place where they were recorded', async () => {
