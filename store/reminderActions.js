@@ -3,7 +3,7 @@ import { t } from 'i18next';
 
 import { FAILURE_NOTICE_ID, SNOOZE_MINUTES } from '@/constants/reminders';
 import { MINUTE_MS } from '@/lib/days';
-import { isOutdated, subjectDays, subjectDoses } from '@/lib/reminders/subject';
+import { standingOf, subjectDays, subjectDoses } from '@/lib/reminders/subject';
 import { currentSnoozes } from '@/lib/reminders/wanted';
 import { deviceLanguage } from '@/services/region';
 import { schedule } from '@/services/reminders';
@@ -31,12 +31,22 @@ const snooze = (doses) =>
 		return patchSingle(transaction, 'device', { reminderSnoozes });
 	});
 
+// On a full disk there are no new doses, but those that exist still need their reminders.
+const tryRefresh = () => refreshDoses().catch(() => {});
+
 async function pressButton(button, subject) {
+	// After travel, this is what moves the doses to the new zone's clock.
+	await tryRefresh();
 	const doses = await readRecords('doseEvents', subjectDays(subject));
 	const covered = subjectDoses(subject, doses);
-	if (isOutdated(covered, { medicines: await readRecords('medicines'), doses }, Date.now()))
-		throw new Error('The reminder is out of date');
-	await (button === 'snooze' ? snooze(covered) : answerDoses(covered, button));
+	const known = {
+		medicines: await readRecords('medicines'),
+		doses,
+		snoozes: getDevice().reminderSnoozes,
+	};
+	const { isOutdated, onTime } = standingOf(covered, known, Date.now());
+	if (isOutdated) throw new Error('The reminder is out of date');
+	await (button === 'snooze' ? snooze(covered) : answerDoses(covered, button, { onTime }));
 }
 
 // The system removes a reminder at the tap, so silence would look like success.
@@ -52,19 +62,19 @@ async function reportFailure() {
 
 /** Every time that the app is woken, its reminders reach further. */
 async function extendReminders() {
-	// On a full disk there are no new doses, but those that exist still need their reminders.
-	await refreshDoses().catch(() => {});
+	await tryRefresh();
 	await armReminders();
 }
+
+// Records that could not be read would lose their reminders, with nobody there to see it.
+const extendUnlessDamaged = () => useData.getState().damage.length === 0 && extendReminders();
 
 /** Resolves once everything is saved and armed, after which the system may stop the app. */
 export async function followReminder({ action, kind, subject }) {
 	if (action === 'open') return openReminder(kind);
 	await wake();
-	if (action === 'delivered') {
-		// Records that could not be read would lose their reminders, with nobody there to see it.
-		if (useData.getState().damage.length === 0) await extendReminders();
-		return;
-	}
-	await pressButton(action, subject).then(extendReminders, reportFailure);
+	if (action === 'delivered') return extendUnlessDamaged();
+	await pressButton(action, subject).then(extendReminders, () =>
+		reportFailure().then(extendUnlessDamaged),
+	);
 }

@@ -1,3 +1,4 @@
+import { dayOf, HOUR_MS } from '../days';
 import { agendaOf } from '../medicines/agenda';
 import { isNotRecorded } from '../medicines/doseStatus';
 
@@ -13,11 +14,20 @@ export const subjectDoses = (subject, doses) =>
 	doses.filter((dose) => subject.includes(keyOf(dose)));
 
 /**
- * Whether a reminder's `covered` doses are gone, or missed and no longer on Today. Yesterday's
- * reminder reads just like today's, so its Taken could leave the dose just taken still due.
+ * How a reminder's `covered` doses stand. It `isOutdated` once they are gone, or missed and left
+ * behind by Today: it then reads just like the next one, and its Taken could leave that dose due.
+ * `onTime` says that Today only asks about them, and so would record them at their planned time.
  */
-export function isOutdated(covered, { medicines, doses }, now) {
-	const onToday = agendaOf(medicines, doses, now).map(({ dose }) => dose);
-	const isLeftBehind = (dose) => isNotRecorded(dose, now) && !onToday.includes(dose);
-	return !covered.length || covered.some(isLeftBehind);
+export function standingOf(covered, { medicines, doses, snoozes = {} }, now) {
+	const phases = new Map(agendaOf(medicines, doses, now).map(({ dose, phase }) => [dose, phase]));
+	const hasJustRung = (dose) => now < snoozes[dose.scheduledAt] + HOUR_MS;
+	const isCurrent = (dose) =>
+		!isNotRecorded(dose, now) ||
+		dose.day === dayOf(now) ||
+		phases.get(dose) === 'overdue' ||
+		hasJustRung(dose);
+	return {
+		isOutdated: !covered.length || !covered.every(isCurrent),
+		onTime: covered.every((dose) => phases.get(dose) === 'question'),
+	};
 }

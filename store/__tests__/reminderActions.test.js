@@ -78,13 +78,49 @@ test('a button does not overwrite an answer that was given in the app', async ()
 	expect(await storedDoses()).toMatchObject([{ status: 'skipped' }]);
 });
 
-test('yesterday’s reminder records nothing, and a notice says so', async () => {
-	const reminder = await reminderFor([medicine('Baclofen')]);
-	await notifications.advanceTo('2027-02-11T07:55');
+test.each([
+	['yesterday’s', {}, '2027-02-11'],
+	['last week’s', { scheduleType: 'weekdays', weekdays: [3] }, '2027-02-17'],
+])('%s reminder records nothing, and a notice says so', async (_, schedule, day) => {
+	const reminder = await reminderFor([medicine('Baclofen', schedule)]);
+	await notifications.advanceTo(`${day}T07:55`);
 	await notifications.press(reminder, 'taken');
-	await notifications.advanceTo('2027-02-11T07:56');
+	await notifications.advanceTo(`${day}T07:56`);
 	expect(notifications.shown()).toMatchObject([{ id: FAILURE_NOTICE_ID }]);
 	expect((await storedDoses())[0].actedAt).toBeUndefined();
+});
+
+test('the last reminder, pressed too late, still adds more', async () => {
+	await reminderFor([medicine('Baclofen')]);
+	await notifications.advanceTo('2027-02-26T07:00');
+	expect(notifications.armed()).toEqual([]);
+	await notifications.press(notifications.shown().at(-1), 'taken');
+	expect(notifications.armed().length).toBeGreaterThanOrEqual(13);
+});
+
+test('past halfway to the next dose, Taken records the planned time, as Today does', async () => {
+	const reminder = await reminderFor([medicine('Baclofen', { times: ['08:00', '20:00'] })]);
+	await notifications.advanceTo('2027-02-10T19:55');
+	await notifications.press(reminder, 'taken');
+	expect((await storedDoses())[0]).toMatchObject({ status: 'taken', takenTime: '08:00' });
+});
+
+test('after travel west, a dose that is still due there can be answered', async () => {
+	await reminderFor([medicine('Baclofen', { times: ['21:00'] })]);
+	const [{ subject }] = notifications.armed();
+	global.setTimeZone('America/Los_Angeles');
+	jest.setSystemTime(new Date('2027-02-11T00:10'));
+	await followReminder({ action: 'taken', kind: 'dose', subject });
+	expect(await storedDoses()).toMatchObject([{ status: 'taken' }]);
+});
+
+test('a snooze that rings after midnight can be answered, though its dose is missed', async () => {
+	await reminderFor([medicine('Baclofen', { times: ['12:00'] })]);
+	await notifications.advanceTo('2027-02-10T23:52');
+	await notifications.press(notifications.shown()[0], 'snooze');
+	await notifications.advanceTo('2027-02-11T00:08', { tellsApp: true });
+	await notifications.press(notifications.shown()[0], 'taken');
+	expect(await storedDoses()).toMatchObject([{ status: 'taken' }]);
 });
 
 test('a snooze survives re-arming, comes back in the user’s language, and can then be answered', async () => {
