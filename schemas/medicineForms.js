@@ -73,8 +73,17 @@ export const planFormSchema = (decimalMark) =>
 		z.transform((steps) => steps.map(storedStep)),
 	);
 
-export const medicineFormSchema = (decimalMark) =>
-	z.object({ ...medicineFields, steps: planFormSchema(decimalMark) });
+/** `doubtAbout(step)` says why the first step needs a new start date, if it does. */
+export function medicineFormSchema(decimalMark, doubtAbout) {
+	function checkStart([first], context) {
+		const doubt = doubtAbout(first);
+		if (!doubt) return;
+		const message = problem(`medicines.errors.${doubt}`);
+		context.addIssue({ code: 'custom', path: [0, 'startDate'], message });
+	}
+	const steps = planFormSchema(decimalMark).check(z.superRefine(checkStart));
+	return z.object({ ...medicineFields, steps });
+}
 
 export const supplyFormSchema = (decimalMark) =>
 	z.object({ count: typedNumber(wholeNumber(0, MOST_SUPPLY), decimalMark) });

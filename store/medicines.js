@@ -27,7 +27,8 @@ const changeMedicine = (id, revise, decideToday) =>
 		// The days so far get their doses from the plan as it was.
 		await updateDoses(transaction);
 		const stored = (await read('medicines')).find((medicine) => medicine.id === id);
-		const readDoses = (medicine) => readLatestDosesOf(transaction, medicine);
+		// As if in use: an edit of a stopped medicine counts from its last dose too.
+		const readDoses = (medicine) => readLatestDosesOf(transaction, { ...medicine, active: true });
 		const medicine = put('medicines', revise(stored, await readDoses(stored), transaction));
 		if (decideToday && medicine.active)
 			writeDoses(transaction, decideToday(medicine, await readDoses(medicine), +now));
@@ -40,8 +41,11 @@ export const editMedicine = (id, fields) =>
 	changeMedicine(
 		id,
 		(medicine, doses, transaction) => {
-			const { edited, replaced } = planEdit(medicine, fields, doses, +transaction.now);
-			writeDoses(transaction, { removed: doses.filter((dose) => replaced.includes(dose)) });
+			const { edited, replaced, kept } = planEdit(medicine, fields, doses, +transaction.now);
+			writeDoses(transaction, {
+				saved: kept.filter((dose) => !doses.includes(dose)),
+				removed: doses.filter((dose) => replaced.includes(dose)),
+			});
 			return edited;
 		},
 		todayAfterEdit,

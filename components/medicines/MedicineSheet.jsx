@@ -7,12 +7,14 @@ import { Bound, FormSheet } from '@/components/ui/form';
 import { SwitchField } from '@/components/ui/switch-field';
 import { TextField } from '@/components/ui/text-field';
 import { MEDICINE_FORMS } from '@/constants/medicines';
+import { useNow } from '@/hooks/useClock';
 import { useLatestDosesOf } from '@/hooks/useDoses';
 import { useRecords } from '@/hooks/useRecords';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWording } from '@/hooks/useWording';
 import { isScheduled } from '@/lib/medicines/doseStatus';
 import { medicineValues } from '@/lib/medicines/formValues';
+import { newInterval } from '@/lib/medicines/newInterval';
 import { isAsNeeded } from '@/lib/medicines/steps';
 import { medicineFormSchema } from '@/schemas/medicineForms';
 import { addMedicine, editMedicine } from '@/store/medicines';
@@ -21,16 +23,22 @@ import { confirmNamesake } from './confirmNamesake';
 import { confirmReplacedMoves } from './confirmReplacedMoves';
 import { PlanFields } from './PlanFields';
 import { PlanPreview } from './PlanPreview';
+import { usePlanDraft } from './usePlanDraft';
 
 /** Adds a medicine, or edits `medicine`. */
 export default function MedicineSheet({ medicine, onClose }) {
 	const wording = useWording();
 	const { t, format, today } = wording;
+	const now = useNow();
 	const medicines = useRecords('medicines');
-	const doses = useLatestDosesOf(medicine).filter(isScheduled);
+	// As if in use: only then do a spaced-out medicine's latest doses reach back to its last.
+	const doses = useLatestDosesOf(medicine && { ...medicine, active: true }).filter(isScheduled);
 	const initial = medicineValues(medicine, today);
-	const form = useSchemaForm(medicineFormSchema(format.decimalMark()), initial);
+	const doubtAbout = (step) => medicine && newInterval(medicine, step, doses, now).doubt;
+	const form = useSchemaForm(medicineFormSchema(format.decimalMark(), doubtAbout), initial);
+	const draft = usePlanDraft(form.control, medicine, doses);
 	const steps = useWatch({ control: form.control, name: 'steps' });
+	const hasDoseTimes = !steps.every(isAsNeeded);
 	const [showsAll, setShowsAll] = useState(initial.steps.length > 1 || initial.instruction !== '');
 	const forms = MEDICINE_FORMS.map((value) => ({
 		value,
@@ -56,7 +64,7 @@ export default function MedicineSheet({ medicine, onClose }) {
 		>
 			<Bound name="name" input={TextField} label={t('medicines.name')} autoCorrect={false} />
 			<Bound name="form" input={ChoiceField} label={t('medicines.form')} options={forms} />
-			<PlanFields canAddStep={showsAll} />
+			<PlanFields draft={draft} canAddStep={showsAll} />
 			{showsAll ? (
 				<Bound
 					name="instruction"
@@ -73,10 +81,12 @@ export default function MedicineSheet({ medicine, onClose }) {
 					onPress={() => setShowsAll(true)}
 				/>
 			)}
-			{!steps.every(isAsNeeded) && (
+			{hasDoseTimes && (
 				<Bound name="remindersOn" input={SwitchField} label={t('medicines.reminders')} />
 			)}
-			<PlanPreview medicine={medicine} doses={doses} />
+			{hasDoseTimes && draft?.edited.active && !doubtAbout(draft.steps[0]) && (
+				<PlanPreview draft={draft} />
+			)}
 		</FormSheet>
 	);
 }

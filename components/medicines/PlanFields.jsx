@@ -9,14 +9,14 @@ import { followingStep } from '@/lib/medicines/formValues';
 import { StepFields } from './StepFields';
 
 /** The plan's steps. A plan with one step does not speak of steps at all. */
-export function PlanFields({ canAddStep }) {
-	const { t, today } = useWording();
+export function PlanFields({ draft, canAddStep }) {
+	const { t } = useWording();
 	const { getValues, setValue } = useFormContext();
 	const { fields, append, remove } = useFieldArray({ name: 'steps' });
 
 	function addStep() {
 		const last = `steps.${fields.length - 1}`;
-		const { endDate, next } = followingStep(getValues(last), today);
+		const { endDate, next } = followingStep(getValues(last), draft, Date.now());
 		setValue(`${last}.endDate`, endDate);
 		append(next, { shouldFocus: false });
 	}

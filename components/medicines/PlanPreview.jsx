@@ -1,32 +1,16 @@
-import { useWatch } from 'react-hook-form';
-
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { capitalised } from '@/lib/format';
-import { newMedicine, planEdit } from '@/lib/medicines/revisePlan';
-import { isAsNeeded } from '@/lib/medicines/steps';
-import { previewDoses } from '@/lib/medicines/upcoming';
+import { previewDoses, startsWithoutDose } from '@/lib/medicines/upcoming';
 import { dueText } from '@/lib/medicines/wording';
-import { planFormSchema } from '@/schemas/medicineForms';
 
-/** The next three doses as they will be once the form is saved. `doses` are the latest scheduled. */
-export function PlanPreview({ medicine, doses }) {
+/** The next three doses of a `usePlanDraft`. */
+export function PlanPreview({ draft: { steps, edited, kept } }) {
 	const wording = useWording();
-	const { t, format } = wording;
+	const { t } = wording;
 	const now = useNow();
-	const entered = useWatch({ name: 'steps' });
-	// The dates can be shown before an amount has been typed.
-	const { data: steps } = planFormSchema(format.decimalMark()).safeParse(
-		entered.map((step) => ({ ...step, dose: step.dose?.trim() || '…' })),
-	);
-	if (!steps || steps.every(isAsNeeded) || medicine?.active === false) return null;
-
-	const { edited, replaced } = medicine
-		? planEdit(medicine, { steps }, doses, now)
-		: { edited: newMedicine({ steps }, now), replaced: [] };
-	const kept = doses.filter((dose) => !replaced.includes(dose));
 	const next = previewDoses(edited, kept, now);
 	return (
 		<Card className="gap-1">
@@ -39,6 +23,11 @@ export function PlanPreview({ medicine, doses }) {
 				>{`${capitalised(dueText(dose, wording))} · ${dose.dose}`}</Text>
 			))}
 			{!next.length && <Text>{t('medicines.noDosesAhead')}</Text>}
+			{startsWithoutDose(edited, steps[0], kept, now) && (
+				<Text variant="small" tone="muted">
+					{t('medicines.noDoseToday')}
+				</Text>
+			)}
 		</Card>
 	);
 }

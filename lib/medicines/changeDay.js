@@ -4,7 +4,7 @@ import { dueTime, isAhead, pendingAt, placeOf, slotOf } from './doseStatus';
 import { pairTimes } from './pairTimes';
 import { newDose } from './reconcile';
 import { timesOn } from './slots';
-import { anchorOf, stepOn } from './steps';
+import { anchorOf, isInterval, stepOn } from './steps';
 
 /**
  * Today's `{ saved, removed }` doses after an edit, which never adds one. A dose takes its new
@@ -34,7 +34,7 @@ export function todayAfterResume(medicine, doses, now) {
 	const today = dayOf(now);
 	const step = stepOn(medicine, today);
 	// An edit may have started a new interval from a dose that was taken late today.
-	const startsInterval = step?.scheduleType === 'intervalDays' && anchorOf(step) === today;
+	const startsInterval = isInterval(step) && anchorOf(step) === today;
 	const isTodays = (dose) =>
 		[placeOf(dose).day, dose.day, startsInterval && dose.takenOn].includes(today);
 	const existing = doses.filter(isTodays).map(slotOf);

@@ -2,19 +2,32 @@
 import { dayOf, shiftDay } from '@/lib/days';
 import { isAhead, isRebooked, isScheduled, placeOf, realDayOf } from './doseStatus';
 import { newDose } from './reconcile';
-import { planSlots } from './slots';
-import { isAsNeeded, stepBehind, stepOn } from './steps';
+import { afterIntervals, planSlots } from './slots';
+import { isAsNeeded, isInterval, stepBehind, stepOn } from './steps';
+
+/** The day one interval before `day`. A dose that early would have its next one on `day` itself. */
+function intervalBefore(medicine, day) {
+	const step = stepBehind(medicine, day);
+	return isInterval(step) ? afterIntervals(step, day, -1) : '';
+}
 
 /**
- * The `{ min, max }` days that a dose can move to: from today on, and strictly between the doses
- * before and after it, wherever those were moved to or taken. `doses` are the medicine's latest.
+ * The `{ min, max }` days that a dose can move to: from today on, less than an interval early, and
+ * strictly between the doses before and after it, wherever those were moved to or taken. `doses` are
+ * the medicine's latest.
  */
 export function moveLimits(medicine, dose, doses, now) {
 	const { day } = placeOf(dose);
 	const [next] = planSlots(medicine, shiftDay(day, 1), [{ ...dose, status: 'missed' }], now);
 	const daysWhere = (isOnThatSide) =>
 		doses.filter((other) => isScheduled(other) && isOnThatSide(placeOf(other).day)).map(realDayOf);
-	const before = [shiftDay(dayOf(now), -1), ...daysWhere((other) => other < day)].sort().pop();
+	const before = [
+		shiftDay(dayOf(now), -1),
+		intervalBefore(medicine, day),
+		...daysWhere((other) => other < day),
+	]
+		.sort()
+		.pop();
 	const [after] = [...(next ? [next.day] : []), ...daysWhere((other) => other > day)].sort();
 	return { min: shiftDay(before, 1), max: after && shiftDay(after, -1) };
 }
@@ -51,4 +64,11 @@ export function givesWay(dose, { medicine, edited, doses }, now) {
 		return Boolean(step) && !isAsNeeded(step);
 	}
 	return daysUpToIt(medicine) !== daysUpToIt(edited) || (runsThen(medicine) && !runsThen(edited));
+}
+
+/** Whether the `edited` plan's shorter interval needs the day that a past dose was moved from. */
+export function freesOldDay(dose, { medicine, edited }, now) {
+	if (!dose.movedFrom || isAhead(dose, now)) return false;
+	const isIntervalEarly = (plan) => realDayOf(dose) <= intervalBefore(plan, dose.movedFrom.day);
+	return isIntervalEarly(edited) && !isIntervalEarly(medicine);
 }

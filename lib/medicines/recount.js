@@ -3,7 +3,7 @@ import { sortedBy } from '@/lib/lists';
 import { dueTime, isAnswered, placeOf, withStatusAt } from './doseStatus';
 import { newDose } from './reconcile';
 import { slotsAfter } from './slots';
-import { anchorOf, stepBehind } from './steps';
+import { anchorOf, stepBehind, stepOn } from './steps';
 
 /**
  * Once a dose has changed its real day from `before` to `after`, those `following` it are `saved`
@@ -11,11 +11,9 @@ import { anchorOf, stepBehind } from './steps';
  */
 export function recount(medicine, doses, { before, after }, now) {
 	const countsFromIt = (step) => step.fromLastDose && anchorOf(step) <= placeOf(after).day;
+	const stepOf = ({ day }) => stepOn(medicine, day) ?? stepBehind(medicine, day);
 	const later = sortedBy(doses, dueTime).filter(
-		(dose) =>
-			dose.id !== after.id &&
-			dose.day > before.day &&
-			countsFromIt(stepBehind(medicine, placeOf(dose).day)),
+		(dose) => dose.id !== after.id && dose.day > before.day && countsFromIt(stepOf(placeOf(dose))),
 	);
 	const following = later.some((dose) => isAnswered(dose) || dose.movedFrom) ? [] : later;
 

@@ -1,16 +1,9 @@
 // Edits, stops and restarts. What a plan said about past days stays as it was.
 import { dayOf, shiftDay } from '@/lib/days';
-import { isAhead, isAnswered, isRebooked, placeOf, realDayOf } from './doseStatus';
-import { givesWay, noteOfMoves, rebookedDoses } from './moves';
-import {
-	anchorOf,
-	endsBefore,
-	isSameRegimen,
-	isSameRhythm,
-	nearestStep,
-	stepsOf,
-	withSteps,
-} from './steps';
+import { isRebooked } from './doseStatus';
+import { freesOldDay, givesWay, noteOfMoves, rebookedDoses } from './moves';
+import { isAddedToday, newInterval } from './newInterval';
+import { endsBefore, isSameRegimen, nearestStep, stepsOf, withSteps } from './steps';
 
 /** The steps that an edit may change, as they were entered: those not yet over, or the last. */
 export function editableSteps(medicine, today) {
@@ -35,31 +28,13 @@ const since = (steps, firstDay) =>
 				: { ...step, startDate: firstDay, anchorDate: step.anchorDate ?? step.startDate },
 		);
 
-/**
- * The latest dose's day, if `step` gives the `running` one a new interval and no new start date.
- * Counted from the old start, a longer interval could bring the next dose days after the last.
- */
-function newAnchor(step, running, doses, now) {
-	const today = dayOf(now);
-	const isNewInterval =
-		step.scheduleType === 'intervalDays' && !step.fromLastDose && !isSameRhythm(step, running);
-	if (!isNewInterval || step.startDate !== anchorOf(running) || endsBefore(step, today)) return;
-	return doses
-		.filter((dose) => placeOf(dose).day >= step.startDate && (!dose.offered || isAnswered(dose)))
-		.map((dose) => (isAhead(dose, now) ? dose.movedFrom?.day : realDayOf(dose)))
-		.filter((day) => day <= today)
-		.sort()
-		.pop();
-}
-
 function revisedSteps(medicine, [first, ...later], doses, now) {
 	const today = dayOf(now);
 	const steps = stepsOf(medicine);
 	const running = nearestStep(medicine, today);
-	const anchor = newAnchor(first, running, doses, now);
+	const { anchor } = newInterval(medicine, first, doses, now);
 	const entered = [{ ...first, startDate: anchor ?? first.startDate }, ...later];
-	const isJustAdded = !anchor && medicine.trackedFrom && dayOf(medicine.trackedFrom) >= today;
-	const wasFollowed = running.startDate < today && !isJustAdded;
+	const wasFollowed = running.startDate < today && (anchor || !isAddedToday(medicine, now));
 	// A plan that had ended starts again today, so that the break stays in its history.
 	const isReplaced =
 		!isSameRegimen(running, entered[0]) ||
@@ -87,7 +62,8 @@ export const newMedicine = ({ steps, ...fields }, now) =>
 
 /**
  * `edited` is the medicine with the form's fields, and with its `editableSteps` replaced by `steps`.
- * `replaced` are the moved doses that give way to it. `doses` are its latest scheduled ones.
+ * `replaced` are the moved doses that give way to it, and `kept` is what becomes of the rest of its
+ * latest scheduled `doses`.
  */
 export function planEdit(medicine, { steps, ...fields }, doses, now) {
 	const edited = withSteps(
@@ -99,7 +75,12 @@ export function planEdit(medicine, { steps, ...fields }, doses, now) {
 		(dose) => isRebooked(dose, now) && givesWay(dose, { medicine, edited, doses }, now),
 	);
 	const rebooked = noteOfMoves(noted.filter((dose) => !replaced.includes(dose)));
-	return { edited: { ...edited, rebooked }, replaced };
+	const kept = doses
+		.filter((dose) => !replaced.includes(dose))
+		.map((dose) =>
+			freesOldDay(dose, { medicine, edited }, now) ? { ...dose, movedFrom: undefined } : dose,
+		);
+	return { edited: { ...edited, rebooked }, replaced, kept };
 }
 
 /** Those of its `doses` that were moved are noted for a restart. */

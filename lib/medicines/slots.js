@@ -1,9 +1,9 @@
 import { daysBetween, shiftDay, shiftDayByMonths, weekdayOf } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
 import { dueTime, isAhead, placeOf, realDayOf } from './doseStatus';
-import { anchorOf, endsBefore, isAsNeeded, stepsOf } from './steps';
+import { anchorOf, endsBefore, isAsNeeded, isInterval, stepsOf } from './steps';
 
-const afterIntervals = ({ intervalDays, intervalMonths }, day, count) =>
+export const afterIntervals = ({ intervalDays, intervalMonths }, day, count) =>
 	intervalMonths
 		? shiftDayByMonths(day, count * intervalMonths)
 		: shiftDay(day, count * intervalDays);
@@ -46,7 +46,7 @@ function* daysFromLastDose(step, doses, now) {
 function daysOf(step, from, doses, now) {
 	if (isAsNeeded(step) || !step.times.length) return [];
 	if (step.scheduleType === 'weekdays' && !step.weekdays.length) return [];
-	if (step.scheduleType !== 'intervalDays') return calendarDays(step, from);
+	if (!isInterval(step)) return calendarDays(step, from);
 	if (!step.intervalDays && !step.intervalMonths) return [];
 	return step.fromLastDose ? daysFromLastDose(step, doses, now) : daysFromAnchor(step, from);
 }
@@ -67,8 +67,10 @@ export function* planSlots(medicine, from, doses = [], now = 0) {
 }
 
 /** The plan's places on the days after a dose, as if it were the latest. */
-export const slotsAfter = (medicine, dose) =>
-	planSlots(medicine, shiftDay(dose.day, 1), [{ ...dose, status: 'missed', movedFrom: undefined }]);
+export function* slotsAfter(medicine, dose) {
+	for (const place of planSlots(medicine, shiftDay(dose.day, 1), [{ ...dose, status: 'missed' }]))
+		if (place.day !== dose.movedFrom?.day) yield place;
+}
 
 /** The plan's clock times on one day. */
 export function timesOn(medicine, day, doses, now) {

@@ -45,7 +45,7 @@ export function withSteps(medicine, untidySteps) {
 	return {
 		...medicine,
 		...specFields(last),
-		intervalDays: last.scheduleType === 'intervalDays' ? daysApart(last) : undefined,
+		intervalDays: isInterval(last) ? daysApart(last) : undefined,
 		startDate: steps[0].startDate,
 		steps: isPlain ? undefined : steps,
 	};
@@ -71,6 +71,8 @@ export const stepBehind = (medicine, day) =>
 	stepsOf(medicine).findLast((step) => anchorOf(step) <= day) ?? nearestStep(medicine, day);
 
 export const isAsNeeded = (step) => step?.scheduleType === 'asNeeded';
+
+export const isInterval = (step) => step?.scheduleType === 'intervalDays';
 
 /** Whether the medicine is neither stopped nor past the end of its plan. */
 export const isInUse = (medicine, today) =>

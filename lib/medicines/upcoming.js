@@ -1,10 +1,10 @@
-import { HOUR_MS } from '@/lib/days';
+import { dayOf, HOUR_MS } from '@/lib/days';
 import { indexById, sortedBy } from '@/lib/lists';
 import { agendaOf, takenDoses } from './agenda';
 import { todayAfterEdit } from './changeDay';
-import { dueTime, isAhead, takenAt } from './doseStatus';
+import { dueTime, isAhead, placeOf, takenAt } from './doseStatus';
 import { newDose, plannedAmount } from './reconcile';
-import { planSlots, slotFinder } from './slots';
+import { planSlots, slotFinder, timesOn } from './slots';
 
 const PREVIEWED = 3;
 
@@ -34,6 +34,15 @@ export function previewDoses(medicine, doses, now) {
 	return sortedBy([...decided, ...planned], dueTime)
 		.slice(0, PREVIEWED)
 		.map((dose) => ({ ...dose, dose: plannedAmount(medicine, dose) }));
+}
+
+/** Whether an edit starts a `step` today and leaves the day without a dose, as it cannot add one. */
+export function startsWithoutDose(medicine, step, doses, now) {
+	const today = dayOf(now);
+	const isTodays = (dose) => [dose.day, placeOf(dose).day, dose.takenOn].includes(today);
+	if (step.startDate !== today || medicine.plannedFrom <= today || doses.some(isTodays))
+		return false;
+	return timesOn(medicine, today, doses, now).length > 0;
 }
 
 /** `{ next, hours }`: the next dose to be taken, and the real time since the last one taken. */

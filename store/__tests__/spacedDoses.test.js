@@ -3,8 +3,9 @@ import fc from 'fast-check';
 
 import { dayOf, daysBetween, HOUR_MS, localDate, shiftDay } from '@/lib/days';
 import { agendaOf, canBeMoved } from '@/lib/medicines/agenda';
-import { isAhead, isAnswered } from '@/lib/medicines/doseStatus';
+import { isAhead, isAnswered, placeOf } from '@/lib/medicines/doseStatus';
 import { moveLimits } from '@/lib/medicines/moves';
+import { newInterval } from '@/lib/medicines/newInterval';
 import { editableSteps, planEdit } from '@/lib/medicines/revisePlan';
 import { nextDose, previewDoses } from '@/lib/medicines/upcoming';
 import { disk } from '@/testing/asyncStorage';
@@ -99,6 +100,15 @@ describe('moving', () => {
 		expect(await dosesOn('2027-02-15')).toEqual([]);
 	});
 
+	test('a step’s first dose, brought forward and answered late, stays one dose', async () => {
+		await addPlan(everyMonths(1, { startDate: '2027-03-01', fromLastDose: true }));
+		await move('2027-03-01', '2027-02-27');
+		await answerAt('2027-03-02T09:00', { day: '2027-02-27' });
+		expect(await storedDays()).toEqual(['2027-02-27', '2027-04-02']);
+		await correctToTaken('2027-02-27', '2027-02-27T10:00');
+		expect(await storedDays()).toEqual(['2027-02-27', '2027-03-27']);
+	});
+
 	test('a dose that is moved into the next step keeps its own amount', async () => {
 		await addPlan(
 			everyDays(7, { dose: '7.5 µg', endDate: '2027-02-03' }),
@@ -145,6 +155,26 @@ describe.each([false, true])('an edit (from the last dose: %s)', (fromLastDose) 
 		expect(await comingDays()).toEqual(['03-06']);
 	});
 
+	test('of the interval while stopped counts from the last dose', async () => {
+		const { id } = await addPlan(everyMonths(6, { fromLastDose }));
+		await answerAt('2027-08-01T08:00');
+		await openAt('2027-10-01T09:00');
+		await stopMedicine(id);
+		await openAt('2027-10-20T09:00');
+		await edit({ intervalMonths: 9 });
+		await resumeMedicine(id);
+		expect(await storedDays({ from: '2027-08-02' })).toEqual(['2028-05-01']);
+	});
+
+	test('to half the interval keeps the day that a dose was brought forward from', async () => {
+		await addPlan(everyMonths(12, { fromLastDose }));
+		await answerAt('2027-02-01T08:00');
+		await move('2028-02-01', '2027-08-01');
+		await answerAt('2027-08-01T10:00');
+		await edit({ intervalMonths: 6 });
+		expect(await storedDays()).toContain('2028-02-01');
+	});
+
 	test.each([
 		[42, '2027-04-12'],
 		[30, '2027-03-31'],
@@ -185,6 +215,14 @@ describe('counted from the last dose', () => {
 	});
 });
 
+test('an overdue dose outlasts a change to counting from the last, and a correction', async () => {
+	await addPlan(everyDays(14));
+	await openAt('2027-02-17T07:00');
+	await edit({ fromLastDose: true });
+	await correctToTaken('2027-02-01', '2027-02-03T08:00');
+	expect(await storedDays()).toEqual(['2027-02-01', '2027-02-15', '2027-03-01']);
+});
+
 test('Undo brings back a dose that a correction pushed past the end of its plan', async () => {
 	await addPlan(everyDays(14, { fromLastDose: true, endDate: '2027-02-15' }));
 	await openAt('2027-02-16T09:00');
@@ -218,7 +256,7 @@ describe('a stop and a restart add no dose to a day', () => {
 		const medicine = await addPlan(everyDays(14, { times: ['20:00'] }));
 		await openAt('2027-02-08T09:00');
 		await move('2027-02-01', '2027-02-08');
-		await openAt('2027-02-08T11:00');
+		await answerAt('2027-02-08T11:00');
 		await edit({ intervalDays: 21 });
 		await pause(medicine);
 		expect(await storedDays()).toEqual(['2027-02-08', '2027-03-01']);
@@ -271,12 +309,10 @@ describe('any spaced-out plan, whatever its user does', () => {
 				{ intervalDays: 7 + (number % 30), intervalMonths: undefined },
 			];
 			const change = pick(changes, number);
-			const { edited, replaced } = planEdit(medicine, formWith(medicine, change), doses, now);
-			const [previewed] = previewDoses(
-				edited,
-				doses.filter((dose) => !replaced.includes(dose)),
-				now,
-			);
+			const form = formWith(medicine, change);
+			if (newInterval(medicine, form.steps[0], doses, now).doubt) return;
+			const { edited, replaced, kept } = planEdit(medicine, form, doses, now);
+			const [previewed] = previewDoses(edited, kept, now);
 			await edit(change);
 			expect(summary(nextDose(await storedDoses(), now))).toEqual(summary(previewed));
 			if (!change.intervalDays) expect(replaced).toEqual([]);
@@ -302,7 +338,7 @@ describe('any spaced-out plan, whatever its user does', () => {
 		};
 	}
 
-	test('no day has two doses, no moved dose is lost, and Undo and a pause change nothing', async () => {
+	test('no day or place has two doses, no moved dose is lost, and Undo and a pause change nothing', async () => {
 		const actions = fc.tuple(
 			fc.constantFrom('wait', ...Object.keys(ACTIONS)),
 			fc.nat(240),
@@ -318,7 +354,8 @@ describe('any spaced-out plan, whatever its user does', () => {
 				const before = await readState();
 				const earlier = await ACTIONS[name](before, number);
 				const after = await readState();
-				expect(new Set(after.doses.map((dose) => dose.day)).size).toBe(after.doses.length);
+				for (const places of [after.doses, after.doses.map(placeOf)])
+					expect(new Set(places.map(({ day }) => day)).size).toBe(places.length);
 				expect(after.dueCount).toBeLessThanOrEqual(1);
 				if (name !== 'edit') expect(after.moved).toEqual(expect.arrayContaining(before.moved));
 				if (!after.medicine.endDate) expect(nextDose(after.doses, after.now)).toBeDefined();

@@ -34,6 +34,16 @@ test('a dose cannot be moved onto the day of the one before it', async () => {
 	for (const day of [11, 23]) expect(button(new RegExp(` ${day} February`))).toBeEnabled();
 });
 
+test('a first dose cannot be brought forward by a whole interval', async () => {
+	await launchWith([medicineRecord(everyDays(7, { startDate: '2027-02-20' }))], {
+		url: '/medicines/baclofen',
+	});
+	await press('Move this dose');
+	await press(/^New date/);
+	expect(button(/ 13 February/)).toBeDisabled();
+	expect(button(/ 14 February/)).toBeEnabled();
+});
+
 test('an overdue dose that was only recorded late gets its real day, and the next follows it', async () => {
 	const steps = [everyDays(28, { startDate: '2027-02-10', fromLastDose: true })];
 	await launchWith([medicineRecord({ steps })]);
@@ -85,4 +95,18 @@ test('P3: a missed loading dose stays on Today in the months before the next ste
 	await launchWith([medicineRecord({ steps })]);
 	await relaunchApp({ now: '2027-04-20T09:00' });
 	shown('15 Feb at 08:00 · Overdue');
+});
+
+test('P3: the infusion of 1 August is overdue until it is given on the 10th', async () => {
+	const steps = [
+		everyDays(14, { endDate: '2027-02-15' }),
+		everyMonths(6, { startDate: '2027-08-01', fromLastDose: true }),
+	];
+	await launchWith([medicineRecord({ steps })]);
+	for (const day of ['02', '10']) {
+		await returnAt(`2027-08-${day}T09:00`);
+		shown(/^(Yesterday|1 Aug) at 08:00 · Overdue/);
+	}
+	await press(/^Taken: /);
+	expect(await storedDays({ from: '2027-08-02' })).toEqual(['2028-02-10']);
 });
