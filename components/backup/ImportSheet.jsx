@@ -42,42 +42,52 @@ export function ImportSheet({ preview, onClose }) {
 			</Sheet>
 		);
 	}
+	const merging = (
+		<Card key="merge">
+			<Text>{t('backup.mergeText')}</Text>
+			{clashes.map((clash) => (
+				<ClashField
+					key={clash.key}
+					clash={clash}
+					value={choices.get(clash.key)}
+					onChange={(side) => setChoices(new Map(choices).set(clash.key, side))}
+					showsError={showsErrors}
+				/>
+			))}
+			<Button
+				variant={lostCount ? 'primary' : 'secondary'}
+				label={t('backup.merge')}
+				onPress={merge}
+			/>
+		</Card>
+	);
+	const replacing = (
+		<Card key="replace">
+			<Text>{t('backup.replaceText')}</Text>
+			<Text variant="strong" tone={lostCount ? 'destructive' : 'foreground'}>
+				{lostCount ? t('backup.lost', { count: lostCount }) : t('backup.nothingLost')}
+			</Text>
+			{lostCount > 0 && (
+				<Button
+					variant="secondary"
+					icon="upload"
+					label={t('backup.exportFirst')}
+					onPress={() => track(t('backup.exporting'), exportThenPause)}
+				/>
+			)}
+			<Button
+				variant={lostCount ? 'destructive' : 'primary'}
+				className={lostCount > 0 && 'mt-3'}
+				label={t('backup.replace')}
+				onPress={() => run((onProgress) => replaceWithBackup(preview, onProgress))}
+			/>
+		</Card>
+	);
 	return (
 		<Sheet title={t('backup.import')} onClose={onClose}>
 			<BackupContents {...preview} />
-			<Card>
-				<Text>{t('backup.mergeText')}</Text>
-				{clashes.map((clash) => (
-					<ClashField
-						key={clash.key}
-						clash={clash}
-						value={choices.get(clash.key)}
-						onChange={(side) => setChoices(new Map(choices).set(clash.key, side))}
-						showsError={showsErrors}
-					/>
-				))}
-				<Button label={t('backup.merge')} onPress={merge} />
-			</Card>
-			<Card>
-				<Text>{t('backup.replaceText')}</Text>
-				<Text variant="strong" tone={lostCount ? 'destructive' : 'foreground'}>
-					{lostCount ? t('backup.lost', { count: lostCount }) : t('backup.nothingLost')}
-				</Text>
-				{lostCount > 0 && (
-					<Button
-						variant="secondary"
-						icon="upload"
-						label={t('backup.exportFirst')}
-						onPress={() => track(t('backup.exporting'), exportThenPause)}
-					/>
-				)}
-				<Button
-					variant={lostCount ? 'destructive' : 'secondary'}
-					className={lostCount > 0 && 'mt-3'}
-					label={t('backup.replace')}
-					onPress={() => run((onProgress) => replaceWithBackup(preview, onProgress))}
-				/>
-			</Card>
+			{/* On a new phone, only replacing brings the settings along. */}
+			{lostCount ? [merging, replacing] : [replacing, merging]}
 		</Sheet>
 	);
 }

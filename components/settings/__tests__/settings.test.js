@@ -21,6 +21,7 @@ async function pick(content) {
 	files.toPick = typeof content === 'string' ? content : JSON.stringify(content);
 	await press('Import backup');
 }
+const firstChoice = () => screen.getAllByRole('button', { name: /^(Merge|Replace)$/ })[0];
 
 test('acceptance check 10: export, Delete all and import bring back every field', async () => {
 	await openSettings({ records: JSON.parse(fixtureText('backup-v1-full.json')) });
@@ -42,6 +43,7 @@ test('acceptance check 10: export, Delete all and import bring back every field'
 	await press('Settings', 'link');
 	await pick(text);
 	expect(screen.getByText('No record will be lost.')).toBeOnTheScreen();
+	expect(firstChoice()).toHaveTextContent('Replace');
 	await press('Replace');
 	expect(screen.getByText('Backup imported')).toBeOnTheScreen();
 	expect(notifications.armed().length).toBeGreaterThan(0);
@@ -145,6 +147,7 @@ test('Replace says what will be lost, offers an export, and can be tried again a
 	await pick(minimalBackup());
 	expect(heading('62 records, saved on 6 Jan 2027')).toBeOnTheScreen();
 	expect(screen.getByText('3 records on this device will be lost.')).toBeOnTheScreen();
+	expect(firstChoice()).toHaveTextContent('Merge');
 	await press('Export first');
 	await press('Yes, it’s saved');
 	expect(JSON.parse(files.shared[0].text).medicines).toHaveLength(3);
