@@ -13,7 +13,7 @@ function countsText(doses, now, t) {
 
 function medicineFact(medicine, doses, { range, now }, { t, format }) {
 	const asNeeded = doses.filter((dose) => !isScheduled(dose) && dose.status === 'taken').length;
-	const changes = planChanges(medicine)
+	const changes = planChanges(medicine, doses)
 		.filter(({ day }) => day >= range.from && day <= range.to)
 		.map(({ day, kind, dose }) => {
 			const change = t(`summary.facts.plan.${kind}`, { day: format.day(day) });

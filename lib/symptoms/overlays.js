@@ -20,7 +20,7 @@ export function overlayMarks({ days, doses, medicines, episodes }, range, now) {
 			.map(({ day, medicineId }) => ({ day, name: medicinesById.get(medicineId)?.name })),
 		changes: medicines
 			.flatMap((medicine) =>
-				planChanges(medicine).map((change) => ({ ...change, name: medicine.name })),
+				planChanges(medicine, doses).map((change) => ({ ...change, name: medicine.name })),
 			)
 			.filter((change) => touches(change, range)),
 		episodes: spansInRange(episodes, range).map(({ day, lastDay }) => ({

@@ -52,7 +52,7 @@ describe('editing', () => {
 		await startAt('2027-02-01T07:00');
 		const { id } = await addPlan(step({ endDate: '2027-02-05' }));
 		await openAt('2027-03-10T09:00');
-		expect(planChanges(await editMedicine(id, { steps: [step()] }))).toMatchObject([
+		expect(planChanges(await editMedicine(id, { steps: [step()] }), [])).toMatchObject([
 			{ kind: 'start', day: '2027-02-01' },
 			{ kind: 'stop', day: '2027-02-05' },
 			{ kind: 'start', day: '2027-03-10' },

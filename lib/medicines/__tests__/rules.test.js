@@ -66,7 +66,7 @@ test('a supply falls by the doses taken since the count, and is low a week befor
 
 test('the wait after loading doses is a change, and the gap between two courses is a stop', () => {
 	const kinds = (...steps) =>
-		planChanges(withSteps(medicineRecord(), steps)).map(({ kind }) => kind);
+		planChanges(withSteps(medicineRecord(), steps), []).map(({ kind }) => kind);
 	const loading = everyDays(14, { endDate: '2027-02-15' });
 	expect(kinds(loading, everyMonths(6, { startDate: '2027-08-01' }))).toEqual(['start', 'change']);
 	expect(kinds(step({ endDate: '2027-02-05' }), step({ startDate: '2027-03-01' }))).toEqual([
