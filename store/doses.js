@@ -1,4 +1,4 @@
-import { dayOf } from '@/lib/days';
+import { dayOf, timeOf } from '@/lib/days';
 import { groupInto, indexById, sortedBy } from '@/lib/lists';
 import { seenGaps } from '@/lib/medicines/catchUp';
 import {
@@ -127,17 +127,22 @@ export const correctDose = (dose, answer) =>
 
 export const setDoseSite = (dose, site) => changeDoses([dose], (stored) => ({ ...stored, site }));
 
+const movedTo = (dose, place) => ({
+	...pendingAt(dose, place),
+	offered: undefined,
+	movedFrom: placeOf(dose),
+});
+
 /** Gives an unanswered dose another day and time. It keeps its place in the plan. */
 export const moveDose = (dose, place) =>
-	changeDoses(
-		[dose],
-		(stored) =>
-			!isAnswered(stored) && {
-				...pendingAt(stored, place),
-				offered: undefined,
-				movedFrom: placeOf(stored),
-			},
-	);
+	changeDoses([dose], (stored) => !isAnswered(stored) && movedTo(stored, place));
+
+/** Moves a later day's dose to now, and records it as taken. */
+export const takeEarly = (dose) =>
+	changeDoses([dose], (stored, now) => {
+		const moved = movedTo(stored, { day: dayOf(now), slot: timeOf(now) });
+		return !isAnswered(stored) && withAnswer(moved, { status: 'taken', at: now });
+	});
 
 /** Records an as-needed dose, taken now unless `answer` has an `at`. Resolves with it. */
 export const logAsNeededDose = (medicine, answer) =>

@@ -9,7 +9,7 @@ import { useWording } from '@/hooks/useWording';
 import { localDate } from '@/lib/days';
 import { slotOf } from '@/lib/medicines/doseStatus';
 import { moveLimits } from '@/lib/medicines/moves';
-import { doseTitle, dueText } from '@/lib/medicines/wording';
+import { datedText, doseTitle, dueText } from '@/lib/medicines/wording';
 import { moveFormSchema } from '@/schemas/medicineForms';
 import { moveDose } from '@/store/doses';
 import { isFuture, showUndoable } from './answers';
@@ -25,7 +25,7 @@ export default function MoveSheet({ medicine, dose, onClose }) {
 	const form = useSchemaForm(moveFormSchema(isStillToCome, limits), { day, slot: slotOf(dose) });
 	const save = async (place) =>
 		showUndoable(
-			t('doses.move.done', { when: dueText(place, wording) }),
+			t('doses.move.done', { when: datedText(place, wording) }),
 			await moveDose(dose, place),
 		);
 

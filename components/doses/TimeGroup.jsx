@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/useWording';
+import { cn } from '@/lib/cn';
 import { capitalised } from '@/lib/format';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
 import { whenText } from '@/lib/medicines/wording';
@@ -68,8 +69,13 @@ export function TimeGroup({ group, onHold, onOpen }) {
 
 	return (
 		<View className="gap-3">
-			<View className="flex-row flex-wrap items-center gap-2">
-				<View className="shrink grow basis-[7rem] flex-row items-center gap-1.5">
+			<View className="flex-row flex-wrap items-center justify-end gap-2">
+				<View
+					className={cn(
+						'shrink grow flex-row items-center gap-1.5',
+						phase === 'question' ? 'basis-full' : 'basis-[7rem]',
+					)}
+				>
 					<Icon name={icon} tone={tone} size={18} />
 					<Text variant="strong" tone={tone} className="shrink">
 						{headingOf(group, wording)}

@@ -3,6 +3,7 @@ import { Notice } from '@/components/ui/notice';
 import { useNow } from '@/hooks/useClock';
 import { useLatestDoses } from '@/hooks/useDoses';
 import { useWording } from '@/hooks/useWording';
+import { sortedBy } from '@/lib/lists';
 import { gapToNextDose } from '@/lib/medicines/upcoming';
 import { dueText } from '@/lib/medicines/wording';
 import { byName } from '@/lib/records';
@@ -20,15 +21,17 @@ export function ZoneNotice({ medicines }) {
 		const { id, name } = medicine;
 		const own = doses.filter((dose) => dose.medicineId === id);
 		const gap = gapToNextDose(medicine, own, now);
-		if (!gap || gap.hours > LONGEST_GAP_HOURS) return [];
-		return t('doses.zone.gap', { name, when: dueText(gap.next, wording), count: gap.hours });
+		return gap?.hours <= LONGEST_GAP_HOURS ? { name, ...gap } : [];
 	});
+	const lines = sortedBy(gaps, ({ hours }) => hours).map(({ name, next, hours }) =>
+		t('doses.zone.gap', { name, when: dueText(next, wording), count: hours }),
+	);
 
 	return (
 		<Notice
 			icon="globe"
 			title={t('doses.zone.title')}
-			text={[t('doses.zone.text'), ...gaps].join('\n')}
+			text={[t('doses.zone.text'), ...lines].join('\n\n')}
 		>
 			<Button
 				variant="secondary"

@@ -36,8 +36,9 @@ export default function MedicineSheet({ medicine, onClose }) {
 	const initial = medicineValues(medicine, today);
 	const doubtAbout = (step) => medicine && newInterval(medicine, step, doses, now).doubt;
 	const form = useSchemaForm(medicineFormSchema(format.decimalMark(), doubtAbout), initial);
-	const draft = usePlanDraft(form.control, medicine, doses);
 	const steps = useWatch({ control: form.control, name: 'steps' });
+	const { draftOf, startAfter } = usePlanDraft(medicine, doses);
+	const draft = draftOf(steps);
 	const hasDoseTimes = !steps.every(isAsNeeded);
 	const [showsAll, setShowsAll] = useState(initial.steps.length > 1 || initial.instruction !== '');
 	const forms = MEDICINE_FORMS.map((value) => ({
@@ -64,7 +65,7 @@ export default function MedicineSheet({ medicine, onClose }) {
 		>
 			<Bound name="name" input={TextField} label={t('medicines.name')} autoCorrect={false} />
 			<Bound name="form" input={ChoiceField} label={t('medicines.form')} options={forms} />
-			<PlanFields draft={draft} canAddStep={showsAll} />
+			<PlanFields startAfter={startAfter} canAddStep={showsAll} />
 			{showsAll ? (
 				<Bound
 					name="instruction"

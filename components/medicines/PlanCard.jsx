@@ -9,7 +9,7 @@ import { useLatestDosesOf } from '@/hooks/useDoses';
 import { useWording } from '@/hooks/useWording';
 import { canBeMoved, lastSites, takenDoses } from '@/lib/medicines/agenda';
 import { isAsNeeded, isInUse, nearestStep, stepsOf } from '@/lib/medicines/steps';
-import { nextDose } from '@/lib/medicines/upcoming';
+import { doseToTake } from '@/lib/medicines/upcoming';
 import {
 	datesText,
 	dueText,
@@ -19,13 +19,14 @@ import {
 	scheduleText,
 } from '@/lib/medicines/wording';
 import { joined } from '@/lib/records';
+import { SpacedDoseActions } from './SpacedDoseActions';
 
 /** The plan from its current step on, and where the medicine stands in it. */
 export function PlanCard({ medicine, onOpen }) {
 	const wording = useWording();
 	const { t, today } = wording;
 	const doses = useLatestDosesOf(medicine);
-	const next = nextDose(doses, useNow());
+	const { dose: next, phase } = doseToTake(medicine, doses, useNow());
 	const taken = takenDoses(doses);
 	const sites = lastSites(taken);
 	const current = nearestStep(medicine, today);
@@ -54,18 +55,20 @@ export function PlanCard({ medicine, onOpen }) {
 			{Boolean(medicine.instruction) && <Badge icon="info" label={medicine.instruction} />}
 			<Separator />
 			<View>
-				{next && <Text>{t('doses.next', { when: dueText(next, wording) })}</Text>}
+				{next && (
+					<Text>
+						{joined(
+							t('doses.next', { when: dueText(next, wording) }),
+							phase && t(`doses.phases.${phase}`),
+						)}
+					</Text>
+				)}
 				<Text variant="small" tone="muted">
 					{notes.filter(Boolean).join('\n')}
 				</Text>
 			</View>
 			{next && canBeMoved(medicine, next, doses, today) && (
-				<Button
-					variant="secondary"
-					icon="calendar"
-					label={t('doses.move.title')}
-					onPress={() => onOpen({ kind: 'move', medicine, dose: next })}
-				/>
+				<SpacedDoseActions medicine={medicine} dose={next} doses={doses} onOpen={onOpen} />
 			)}
 			{isUsed && isAsNeeded(current) && (
 				<Button

@@ -5,20 +5,32 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Heading } from '@/components/ui/text';
 import { useWording } from '@/hooks/useWording';
-import { followingStep } from '@/lib/medicines/formValues';
+import { shiftDay } from '@/lib/days';
+import { endOfStep } from '@/lib/medicines/formValues';
 import { StepFields } from './StepFields';
 
 /** The plan's steps. A plan with one step does not speak of steps at all. */
-export function PlanFields({ draft, canAddStep }) {
-	const { t } = useWording();
+export function PlanFields({ startAfter, canAddStep }) {
+	const { t, today } = useWording();
 	const { getValues, setValue } = useFormContext();
 	const { fields, append, remove } = useFieldArray({ name: 'steps' });
 
 	function addStep() {
-		const last = `steps.${fields.length - 1}`;
-		const { endDate, next } = followingStep(getValues(last), draft, Date.now());
-		setValue(`${last}.endDate`, endDate);
-		append(next, { shouldFocus: false });
+		const steps = getValues('steps');
+		const last = steps.at(-1);
+		const startDate = startAfter(steps, endOfStep(last, today));
+		if (!last.endDate) setValue(`steps.${steps.length - 1}.endDate`, shiftDay(startDate, -1));
+		append({ ...last, startDate, endDate: null }, { shouldFocus: false });
+	}
+
+	/** A step that followed straight on from the one at `index` goes on doing so. */
+	function followEnd(index, newEnd) {
+		const steps = getValues('steps');
+		const { endDate } = steps[index];
+		if (!newEnd || !endDate || !steps[index + 1]) return;
+		const after = (day) => startAfter(steps.slice(0, index + 1), day);
+		if ([shiftDay(endDate, 1), after(endDate)].includes(steps[index + 1].startDate))
+			setValue(`steps.${index + 1}.startDate`, after(newEnd));
 	}
 
 	function removeStep(index) {
@@ -43,7 +55,7 @@ export function PlanFields({ draft, canAddStep }) {
 							/>
 						</View>
 					)}
-					<StepFields index={index} />
+					<StepFields index={index} onNewEnd={(day) => followEnd(index, day)} />
 				</Fragment>
 			))}
 			{canAddStep && (

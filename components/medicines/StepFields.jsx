@@ -1,4 +1,4 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ChoiceField, MultiChoiceField } from '@/components/ui/choice';
 import { DateField } from '@/components/ui/date-field';
@@ -7,20 +7,16 @@ import { SwitchField } from '@/components/ui/switch-field';
 import { NumberField, TextField } from '@/components/ui/text-field';
 import { SCHEDULE_TYPES } from '@/constants/medicines';
 import { useWording } from '@/hooks/useWording';
-import { daysBetween, shiftDay } from '@/lib/days';
+import { daysBetween } from '@/lib/days';
 import { capitalised } from '@/lib/format';
 import { TimesField } from './TimesField';
 
-/** The end of a step. A next step that began the day after it goes on doing so. */
-function EndField({ index, value, onChange, ...field }) {
-	const { getValues, setValue } = useFormContext();
+function EndField({ onNewEnd, onChange, ...field }) {
 	function change(day) {
-		const nextStart = `steps.${index + 1}.startDate`;
-		if (day && value && getValues(nextStart) === shiftDay(value, 1))
-			setValue(nextStart, shiftDay(day, 1));
+		onNewEnd(day);
 		onChange(day);
 	}
-	return <DateField optional value={value} onChange={change} {...field} />;
+	return <DateField optional onChange={change} {...field} />;
 }
 
 function IntervalFields({ name }) {
@@ -55,8 +51,8 @@ function IntervalFields({ name }) {
 	);
 }
 
-/** The amount, schedule and dates of the plan's step at `index`. */
-export function StepFields({ index }) {
+/** The amount, schedule and dates of the plan's step at `index`. `onNewEnd` is told first. */
+export function StepFields({ index, onNewEnd }) {
 	const { t, format } = useWording();
 	const name = (field) => `steps.${index}.${field}`;
 	const [scheduleType, startDate, endDate] = useWatch({
@@ -101,11 +97,16 @@ export function StepFields({ index }) {
 			)}
 			{scheduleType === 'intervalDays' && <IntervalFields name={name} />}
 			{scheduleType !== 'asNeeded' && <Bound name={name('times')} input={TimesField} />}
-			<Bound name={name('startDate')} input={DateField} label={t('medicines.startDate')} />
+			<Bound
+				name={name('startDate')}
+				input={DateField}
+				label={t('medicines.startDate')}
+				hint={scheduleType === 'intervalDays' ? t('medicines.firstDoseHint') : undefined}
+			/>
 			<Bound
 				name={name('endDate')}
 				input={EndField}
-				index={index}
+				onNewEnd={onNewEnd}
 				label={t('medicines.endDate')}
 				placeholder={t('medicines.noEnd')}
 				hint={length > 0 ? t('medicines.lasts', { count: length }) : undefined}

@@ -14,6 +14,9 @@ import { Text } from './text';
 // A phone is told to announce each message, and TalkBack would read a live region again.
 const LIVENESS = Platform.OS === 'web' ? 'polite' : 'off';
 
+// Beside the buttons, more characters than this would make a tall, narrow column.
+const SHORT_TEXT = 100;
+
 function Message({ message }) {
 	const { text, undo, shownAt, isError, isMirrored } = message;
 	const wording = useWording();
@@ -37,7 +40,10 @@ function Message({ message }) {
 			<View
 				accessible
 				role={isError ? 'alert' : 'status'}
-				className="grow basis-40 flex-row items-center gap-2 px-3 py-2"
+				className={cn(
+					'grow flex-row items-center gap-2 px-3 py-2',
+					text.length > SHORT_TEXT ? 'basis-full' : 'basis-40',
+				)}
 			>
 				<Icon
 					name={isError ? 'alert-circle' : 'check-circle'}

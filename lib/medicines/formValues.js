@@ -1,9 +1,7 @@
 // The starting values of the forms. The medicine form holds an interval as text and a unit.
-import { clockTime, dayAndTime, dayOf, localDate, shiftDay } from '@/lib/days';
+import { clockTime, dayAndTime, localDate, shiftDay } from '@/lib/days';
 import { isAnswered, plannedLocally, takenLocally } from './doseStatus';
 import { editableSteps } from './revisePlan';
-import { planSlots } from './slots';
-import { isInterval } from './steps';
 
 const FIRST_TIME = '08:00';
 const USUAL_TIMES = [FIRST_TIME, '20:00', '14:00'];
@@ -32,17 +30,9 @@ export function medicineValues(medicine, today) {
 	};
 }
 
-/**
- * `{ endDate, next }`: the last step's end and a step to follow it. One without an end gets a week,
- * and an interval of the form's `draft` runs out first, or the next step's dose would come early.
- */
-export function followingStep(last, draft, now) {
-	const today = dayOf(now);
-	const weekOn = shiftDay(last.startDate > today ? last.startDate : today, FIRST_STEP_DAYS);
-	const [due] = draft && isInterval(last) ? planSlots(draft.edited, weekOn, draft.kept, now) : [];
-	const endDate = last.endDate ?? shiftDay(due?.day ?? weekOn, -1);
-	return { endDate, next: { ...last, startDate: shiftDay(endDate, 1), endDate: null } };
-}
+/** The end of a step that another is to follow: its own, or a week on. */
+export const endOfStep = ({ startDate, endDate }, today) =>
+	endDate ?? shiftDay(startDate > today ? startDate : today, FIRST_STEP_DAYS - 1);
 
 /** A time to start from for one more dose a day. */
 export function anotherTime(times) {

@@ -1,9 +1,9 @@
 // Where a dose can be moved to, and what becomes of a moved dose when its plan changes.
-import { dayOf, shiftDay } from '@/lib/days';
+import { dayOf, daysBetween, shiftDay } from '@/lib/days';
 import { isAhead, isRebooked, isScheduled, placeOf, realDayOf } from './doseStatus';
 import { newDose } from './reconcile';
 import { afterIntervals, planSlots } from './slots';
-import { isAsNeeded, isInterval, stepBehind, stepOn } from './steps';
+import { daysApart, isAsNeeded, isInterval, stepBehind, stepOn } from './steps';
 
 /** The day one interval before `day`. A dose that early would have its next one on `day` itself. */
 function intervalBefore(medicine, day) {
@@ -30,6 +30,13 @@ export function moveLimits(medicine, dose, doses, now) {
 		.pop();
 	const [after] = [...(next ? [next.day] : []), ...daysWhere((other) => other > day)].sort();
 	return { min: shiftDay(before, 1), max: after && shiftDay(after, -1) };
+}
+
+/** Whether a movable dose of a later day is near enough for today's taking to stand for it. */
+export function canBeTakenEarly(medicine, dose, doses, now) {
+	const daysEarly = daysBetween(dayOf(now), dose.day);
+	const isNear = daysEarly > 0 && daysEarly < daysApart(stepBehind(medicine, dose.day)) / 2;
+	return isNear && moveLimits(medicine, dose, doses, now).min === dayOf(now);
 }
 
 /** A stopped medicine's `rebooked` field: the plan could not make these `doses` again. */

@@ -15,6 +15,12 @@ export const nextDose = (doses, now) =>
 		dueTime,
 	)[0];
 
+/** The `{ dose, phase }` to take next: one that is `due` or `overdue`, or else the `nextDose`. */
+export const doseToTake = (medicine, doses, now) =>
+	agendaOf([medicine], doses, now).find(({ phase }) => phase === 'due' || phase === 'overdue') ?? {
+		dose: nextDose(doses, now),
+	};
+
 /** The next three doses that a new or edited medicine will have, given its scheduled `doses`. */
 export function previewDoses(medicine, doses, now) {
 	const { saved, removed } = todayAfterEdit(medicine, doses, now);

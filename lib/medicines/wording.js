@@ -15,6 +15,10 @@ export function whenText(day, time, { t, format, today }) {
 
 const instantText = (instant, wording) => whenText(dayOf(instant), timeOf(instant), wording);
 
+/** By its date, for a message that may still be on show tomorrow. */
+export const datedText = ({ day, slot }, { t, format }) =>
+	t('doses.when.dated', { date: format.day(day), time: format.time(slot) });
+
 export const dueText = (dose, wording) => whenText(dose.day, slotOf(dose), wording);
 
 /** "Baclofen 10 mg" */

@@ -110,3 +110,29 @@ test('P3: the infusion of 1 August is overdue until it is given on the 10th', as
 	await press(/^Taken: /);
 	expect(await storedDays({ from: '2027-08-02' })).toEqual(['2028-02-10']);
 });
+
+test.each([
+	['2027-02-10T08:10', 'Next dose: today at 08:00 · Due'],
+	['2027-02-12T09:00', 'Next dose: 10 Feb at 08:00 · Overdue'],
+])('at %s a medicine’s page names its open dose, and moves that one', async (now, line) => {
+	await launchWith([medicineRecord(everyDays(7, { startDate: '2027-02-10' }))]);
+	await relaunchApp({ url: '/medicines/baclofen', now });
+	shown(line);
+	await moveTo(/ 13 February/);
+	shown('Dose moved: 13 Feb 2027 at 08:00');
+	expect(await storedDays({ to: '2027-02-20' })).toEqual(['2027-02-13', '2027-02-17']);
+});
+
+test('a weekly dose that is taken a day early does not come up again', async () => {
+	await launchWith([medicineRecord(everyDays(7, { startDate: '2027-02-10' }))]);
+	await press(/^Taken: /);
+	await relaunchApp({ url: '/medicines/baclofen', now: '2027-02-12T09:00' });
+	expect(button('Taken early')).toBeNull();
+
+	await returnAt('2027-02-16T21:00');
+	await press('Taken early');
+	await press('Yes, taken early');
+	shown('Next dose: 24 Feb at 08:00');
+	await returnAt('2027-02-17T09:00');
+	expect(await storedDays({ to: '2027-02-23' })).toEqual(['2027-02-10', '2027-02-16']);
+});

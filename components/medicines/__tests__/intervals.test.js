@@ -58,6 +58,19 @@ test('a step that follows an interval starts when that interval is over', async 
 	expect(await storedDays()).toEqual(['2027-02-10', '2027-03-24']);
 });
 
+test.each([
+	['before', [/^End date/, / 24 March/, 'Then change to…']],
+	['after', ['Then change to…', /^End date.*23 Mar/, / 24 March/]],
+])(
+	'an end date that is set %s adding a step leaves an interval between their doses',
+	async (_, taps) => {
+		await editAt('2027-03-02T09:00');
+		for (const name of ['Dose changes and instructions', ...taps]) await press(name);
+		shown('24 Mar at 08:00 · 10 mg');
+		shown('5 May at 08:00 · 10 mg');
+	},
+);
+
 test('the form says that an edit which starts today adds no dose to it', async () => {
 	await editAt('2027-03-12T07:00');
 	await startOn(/ 12 March/);
