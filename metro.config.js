@@ -9,5 +9,12 @@ config.transformer.getTransformOptions = async () => ({
 });
 // The browser's inference engine is served as an asset. No phone bundle imports it.
 config.resolver.assetExts.push('wasm');
+// On a phone the forms' resolver is CommonJS, and would bring a second copy of react-hook-form.
+config.resolver.resolveRequest = (context, name, platform) =>
+	context.resolveRequest(
+		name === 'react-hook-form' ? { ...context, isESMImport: true } : context,
+		name,
+		platform,
+	);
 
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

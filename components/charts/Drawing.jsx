@@ -1,6 +1,5 @@
-import Svg, { Path } from 'react-native-svg';
-
 import { useColors } from '@/hooks/useColors';
+import { Path, Svg } from './svg';
 
 // Marks on the first and last day reach a little past the plot's sides.
 const BLEED = 6;
@@ -14,7 +13,7 @@ export function Drawing({ width, height, paths }) {
 			width={fullWidth}
 			height={height}
 			viewBox={`${-BLEED} 0 ${fullWidth} ${height}`}
-			style={{ marginHorizontal: -BLEED }}
+			style={{ marginLeft: -BLEED, marginRight: -BLEED }}
 		>
 			{paths
 				.filter(({ d }) => d)

@@ -1,0 +1,1 @@
+export { Path, default as Svg } from 'react-native-svg';
