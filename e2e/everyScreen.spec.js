@@ -1,9 +1,10 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 const { expect, test } = require('@playwright/test');
 
+const { PLACES, records, STATES } = require('../testing/places');
 const { prepareApp } = require('./support/app');
+const { goTo, settled } = require('./support/goTo');
 const { layoutFaults } = require('./support/layoutFaults');
-const { goTo, PLACES, records, settled, STATES } = require('./support/places');
 
 async function axeFaults(page) {
 	const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

@@ -1,8 +1,9 @@
 // Makes the README's pictures from the production web build: npm run screenshots
 const { test } = require('@playwright/test');
 
+const { PLACES, records } = require('../testing/places');
 const { openApp } = require('./support/app');
-const { PLACES, records, settled } = require('./support/places');
+const { settled } = require('./support/goTo');
 
 const PICTURES = {
 	today: { place: 'today' },

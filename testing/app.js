@@ -74,11 +74,14 @@ export async function launchApp({
 }
 
 /** Presses a control, then waits until another press would not be a double tap. */
-export async function press(name, role = 'button') {
-	fireEvent.press(await screen.findByRole(role, { name }));
+export async function pressControl(control) {
+	fireEvent.press(control);
 	await settle();
 	await wait(600);
 }
+
+export const press = async (name, role = 'button') =>
+	pressControl(await screen.findByRole(role, { name }));
 
 export async function type(label, text) {
 	fireEvent.changeText(await screen.findByLabelText(label), text);

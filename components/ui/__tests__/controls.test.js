@@ -1,67 +1,36 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 
-import { exampleBackup } from '@/scripts/exampleRecords';
 import { readRecords } from '@/store/data';
-import { launchApp, press, wait } from '@/testing/app';
-import { entitlements } from '@/testing/premiumRecords';
+import { launchApp, press, pressControl, wait } from '@/testing/app';
+import { files } from '@/testing/files';
+import { nameOf, PICKED_FILE, PLACES, records, STATES, STEP_ROLES } from '@/testing/places';
 
-const records = { ...exampleBackup({ days: 25, today: '2027-02-10' }), entitlements };
-
-/** A route, then the buttons that open its sheet. */
-const PLACES = [
-	['/'],
-	['/', 'Quick add'],
-	['/journal'],
-	['/journal', 'New entry'],
-	['/journal', 'Filters'],
-	['/journal/calendar'],
-	['/journal/trends'],
-	['/journal/tags'],
-	['/day/2027-02-09'],
-	['/medicines'],
-	['/medicines', 'Add a medicine'],
-	[`/medicines/${records.medicines[0].id}`],
-	['/symptoms'],
-	['/symptoms', 'Log a symptom'],
-	[`/symptoms/${records.symptomTypes[0].id}`],
-	['/care'],
-	['/care', 'Add appointment'],
-	['/labs', 'Add lab result'],
-	['/episodes', 'Add episode'],
-	['/habits', 'Add habit'],
-	['/steadiness'],
-	['/more'],
-	['/patterns'],
-	['/summary'],
-	['/paywall'],
-	['/settings'],
-];
+const STEP_ROLE = new RegExp(`^(${STEP_ROLES.join('|')})$`);
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
-test('every control has a role and a label', async () => {
-	await launchApp({ records });
-	const faults = [];
-	for (const [url, ...buttons] of PLACES) {
-		act(() => router.navigate(url));
-		for (let round = 0; round < 4; round++) await wait();
-		for (const name of buttons) await press(name);
-
-		const controls = screen.root.findAll(
-			({ type, props }) =>
-				typeof type === 'string' && (type === 'TextInput' || (props.accessible && props.onClick)),
-		);
-		expect(controls.length).toBeGreaterThan(0);
-		for (const control of controls) {
-			const { role, accessibilityLabel } = control.props;
-			const label = control.props['aria-label'] ?? accessibilityLabel ?? textOf(control);
-			if (!/\w/.test(label) || (!role && control.type !== 'TextInput'))
-				faults.push(`${url}: ${role} "${label}"`);
-		}
-		if (buttons.length) await press(buttons[0] === 'Quick add' ? 'Quick add' : 'Close');
+test.each(Object.keys(PLACES))('%s: every control has a role and a label', async (place) => {
+	const [url, ...steps] = PLACES[place];
+	const state = { records, ...STATES[place] };
+	await launchApp({ url, profile: state.records && {}, ...state });
+	files.toPick = readFileSync(PICKED_FILE, 'utf8');
+	await wait(600);
+	for (const step of steps) {
+		const [found] = await screen.findAllByRole(STEP_ROLE, { name: nameOf(step, 'en') });
+		if (!step.shows) await pressControl(found);
 	}
-	expect(faults).toEqual([]);
+
+	const controls = screen.root.findAll(
+		({ type, props }) =>
+			typeof type === 'string' && (type === 'TextInput' || (props.accessible && props.onClick)),
+	);
+	const described = controls.map((control) => ({
+		role: control.type === 'TextInput' ? 'textbox' : control.props.role,
+		label: control.props['aria-label'] ?? control.props.accessibilityLabel ?? textOf(control),
+	}));
+	expect(described.length).toBeGreaterThan(0);
+	expect(described.filter(({ role, label }) => !role || !/\w/.test(label))).toEqual([]);
 });
 
 test.each([

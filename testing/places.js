@@ -1,7 +1,7 @@
-const { LANGUAGES } = require('../../constants/profile');
-const { exampleBackup } = require('../../scripts/exampleRecords');
-const { entitlements, savedSummary } = require('../../testing/premiumRecords');
-const { control } = require('./control');
+// Every route and sheet, for the accessibility checks in Jest and in the browser.
+const { LANGUAGES } = require('../constants/profile');
+const { exampleBackup } = require('../scripts/exampleRecords');
+const { entitlements, savedSummary } = require('./premiumRecords');
 const { patternOf } = require('./strings');
 
 const records = {
@@ -35,20 +35,15 @@ const STATES = {
 	'catch-up by day': { now: '2027-02-14T09:00+01:00' },
 	'move dose': { records: injection },
 	'injection site': { records: injection },
+	'taken early': { records: injection, now: '2027-02-09T09:00+01:00' },
 };
 
-const chooseLanguage = (page, language) => control(page, LANGUAGES[language], 'radio').click();
+const PICKED_FILE = 'testing/fixtures/backup-v1-full.json';
+const STEP_ROLES = ['button', 'radio', 'switch', 'link'];
 
-async function pickBackup(page, language) {
-	const choosing = page.waitForEvent('filechooser');
-	await control(page, patternOf('backup.import', language)).click();
-	await (await choosing).setFiles('testing/fixtures/backup-v1-full.json');
-	await page.getByRole('dialog').waitFor();
-}
-
-/** Every route and sheet: a URL, then steps, each a control's string key, its pattern or a function. */
+/** A URL, then steps: the string key or pattern of a control to press, or of one that it `shows`. */
 const PLACES = {
-	onboarding: ['/', chooseLanguage],
+	onboarding: ['/', (language) => LANGUAGES[language]],
 	'empty today': ['/'],
 	today: ['/'],
 	'catch-up': ['/'],
@@ -56,7 +51,7 @@ const PLACES = {
 	'move dose': ['/', 'doses.move.title'],
 	'injection site': ['/', 'doses.status.taken', 'doses.site'],
 	'locked summary': ['/summary'],
-	'import preview': ['/settings', pickBackup],
+	'import preview': ['/settings', 'backup.import', { shows: 'backup.merge' }],
 	'name sheet': ['/settings', 'settings.name'],
 	'no-symptom triggers': ['/', 'symptoms.clear.today', 'symptoms.clear.addTriggers'],
 	'quick add': ['/', 'today.quickAdd'],
@@ -75,6 +70,7 @@ const PLACES = {
 		'medicines.addStep',
 	],
 	medicine: [medicine],
+	'taken early': [medicine, 'doses.early.take', { shows: 'doses.early.confirm' }],
 	'dose calendar': [medicine, 'medicines.views.calendar'],
 	supply: [medicine, 'medicines.supply.title'],
 	patterns: ['/patterns'],
@@ -115,39 +111,16 @@ const PLACES = {
 	'habit form': ['/habits', 'habits.habit.add'],
 	'water goal': ['/habits', 'habits.water.goal'],
 	steadiness: ['/steadiness'],
+	'steadiness session': ['/steadiness', 'steadiness.scoreIs'],
 	'steadiness hold': ['/steadiness/hold'],
 	'steadiness spiral': ['/steadiness/spiral'],
 };
 
-/** Resolves once the page has stopped changing. */
-const settled = (page) =>
-	page.evaluate(
-		() =>
-			new Promise((resolve) => {
-				let timer = setTimeout(resolve, 300);
-				new MutationObserver(() => {
-					clearTimeout(timer);
-					timer = setTimeout(resolve, 300);
-				}).observe(document.body, { subtree: true, childList: true });
-			}),
-	);
-
-async function goTo(page, [url, ...steps], language) {
-	await page.goto(url);
-	await page.getByRole('heading', { level: 1 }).waitFor();
-	for (const step of steps) {
-		if (typeof step === 'function') {
-			await step(page, language);
-			continue;
-		}
-		const name = typeof step === 'string' ? patternOf(step, language) : step;
-		await ['button', 'radio', 'switch', 'link']
-			.map((role) => control(page, name, role))
-			.reduce((any, other) => any.or(other))
-			.first()
-			.click();
-	}
-	await settled(page);
+/** The pattern for the name of the control that a step presses, or that it `shows`. */
+function nameOf(step, language) {
+	if (step.shows) return patternOf(step.shows, language);
+	if (typeof step === 'function') return step(language);
+	return typeof step === 'string' ? patternOf(step, language) : step;
 }
 
-module.exports = { goTo, PLACES, records, settled, STATES };
+module.exports = { nameOf, PICKED_FILE, PLACES, records, STATES, STEP_ROLES };
