@@ -45,7 +45,7 @@ for (const [name, place] of Object.entries(PLACES)) {
 
 			await page.addStyleTag({ content: 'html { font-size: 200% }' });
 			await settled(page);
-			note(`${language} at 200%`, await page.evaluate(layoutFaults));
+			note(`${language} at 200%`, await page.evaluate(layoutFaults, { mayBreakWords: true }));
 			await keepPicture(page, `${language}-large/${name}`);
 		}
 		expect(faults).toEqual([]);

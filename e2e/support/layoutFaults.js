@@ -1,5 +1,5 @@
-/** Runs in the page. Lists the controls that are too small and the text that is cut off. */
-function layoutFaults() {
+/** Runs in the page. Lists controls that are too small, text that is cut off and broken words. */
+function layoutFaults({ mayBreakWords = false } = {}) {
 	const TARGET = 48;
 	const CALENDAR_DAY = 44;
 	const CONTROLS = 'a, button, input, textarea, [role=radio], [role=checkbox], [role=switch]';
@@ -19,15 +19,13 @@ function layoutFaults() {
 		if (Math.min(width, height) < least - 0.5) faults.push(`small: ${nameOf(control)}`);
 	}
 
-	// Word by word, since a space may hang past the end of a line.
-	function wordBoxes(node) {
-		const range = document.createRange();
-		return [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+	const rangesOf = (node, pattern) =>
+		[...node.data.matchAll(pattern)].map(({ 0: word, index }) => {
+			const range = document.createRange();
 			range.setStart(node, index);
 			range.setEnd(node, index + word.length);
-			return range.getBoundingClientRect();
+			return range;
 		});
-	}
 
 	function isCut(word, element) {
 		if (word.left < -1 || word.right > innerWidth + 1) return true;
@@ -47,8 +45,12 @@ function layoutFaults() {
 		const element = texts.currentNode.parentElement;
 		// A preview is cut on purpose, and opens to its whole text.
 		if (!isShown(element) || element.closest('[style*=line-clamp], textarea')) continue;
-		if (wordBoxes(texts.currentNode).some((word) => isCut(word, element)))
+		// Word by word, since a space may hang past the end of a line.
+		const words = rangesOf(texts.currentNode, /\S+/g);
+		if (words.some((word) => isCut(word.getBoundingClientRect(), element)))
 			faults.push(`cut: ${nameOf(element)}`);
+		for (const word of mayBreakWords ? [] : rangesOf(texts.currentNode, /\p{L}+/gu))
+			if (word.getClientRects().length > 1) faults.push(`broken: ${word}`);
 	}
 	return faults;
 }
