@@ -20,3 +20,6 @@ export const fold = (text) => text.toLowerCase().replace(NON_ASCII, foldCharacte
 
 /** Two names are the same name when their keys are equal. */
 export const nameKey = (name) => fold(name).trim().replace(/\s+/g, ' ');
+
+export const longestWordLength = (text) =>
+	Math.max(...text.split(/\s/).map(({ length }) => length));

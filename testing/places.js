@@ -26,10 +26,19 @@ const injection = {
 	],
 };
 
+const LONG_NAMES = ['Methylprednisolone', 'Ofatumumab', 'Teriflunomide', 'Peginterferon beta-1a'];
+const longNames = {
+	medicines: records.medicines.map((one, index) => ({
+		...one,
+		name: LONG_NAMES[index % LONG_NAMES.length],
+	})),
+};
+
 /** What a place starts from, where that is not `records` on the usual morning. */
 const STATES = {
 	onboarding: { records: null },
 	'empty today': { records: {} },
+	'long names': { records: longNames },
 	'locked summary': { records: {} },
 	'catch-up': { now: '2027-02-14T09:00+01:00' },
 	'catch-up by day': { now: '2027-02-14T09:00+01:00' },
@@ -46,6 +55,7 @@ const PLACES = {
 	onboarding: ['/', (language) => LANGUAGES[language]],
 	'empty today': ['/'],
 	today: ['/'],
+	'long names': ['/'],
 	'catch-up': ['/'],
 	'catch-up by day': ['/', 'doses.catchUp.byDay'],
 	'move dose': ['/', 'doses.move.title'],

@@ -77,8 +77,7 @@ export function AnswerRow({ entry, detail, other = 'skipped', isLeading, onAnswe
 
 	return (
 		<View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-			<View className="min-h-12 shrink grow basis-[6rem] justify-center">
-				<DoseLabel name={medicine.name} amount={dose.dose} detail={detail} />
+			<DoseLabel name={medicine.name} amount={dose.dose} detail={detail}>
 				{isDone && onEdit && (
 					<Tap
 						aria-label={t('common.labelled', { label: t('common.edit'), value: name })}
@@ -86,7 +85,7 @@ export function AnswerRow({ entry, detail, other = 'skipped', isLeading, onAnswe
 						onPress={onEdit}
 					/>
 				)}
-			</View>
+			</DoseLabel>
 			<AnswerSpot isSpent={isDone} result={<DoseStatus status={dose.status} />}>
 				<AnswerButtons name={name} other={other} isLeading={isLeading} onAnswer={onAnswer} />
 			</AnswerSpot>

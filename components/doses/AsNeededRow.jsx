@@ -43,9 +43,7 @@ export function AsNeededRow({ medicine, doses, onOpen }) {
 	return (
 		<View>
 			<View className="flex-row flex-wrap items-center gap-2">
-				<View className="shrink grow basis-[6rem]">
-					<DoseLabel name={medicine.name} amount={amount} detail={medicine.instruction} />
-				</View>
+				<DoseLabel name={medicine.name} amount={amount} detail={medicine.instruction} />
 				<Button
 					large
 					variant="secondary"

@@ -12,6 +12,7 @@ import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { MINUTE_MS } from '@/lib/days';
 import { choiceKey, isSuggestion } from '@/lib/symptoms/names';
+import { longestWordLength } from '@/lib/text';
 import { confirmByTouch } from '@/services/haptics';
 import { showMessage } from '@/store/messages';
 import { useOverlays } from '@/store/overlays';
@@ -22,8 +23,7 @@ import { SeverityField } from './SeverityField';
 
 const USUAL_COUNT = 5;
 const CHIP = 'min-h-14 grow basis-[8rem] px-2';
-// Half a row of a small phone would break such a word.
-const LONG_WORD = /\S{13}/;
+const LETTERS_IN_CHIP = 12;
 // The scale closes by itself, so that a tap hours later cannot change this log in place of a new one.
 const OPEN_FOR_MS = 5 * MINUTE_MS;
 
@@ -35,7 +35,7 @@ const SymptomChip = memo(function SymptomChip({ id, name, isOpen, onToggle }) {
 			aria-label={t('symptoms.card.log', { name })}
 			aria-expanded={isOpen}
 			selected={isOpen}
-			className={cn(CHIP, LONG_WORD.test(name) && 'basis-auto')}
+			className={cn(CHIP, longestWordLength(name) > LETTERS_IN_CHIP && 'basis-auto')}
 			onPress={() => onToggle(id)}
 		/>
 	);
