@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { daysOfFirstDoses } from '@/lib/medicines/planChanges';
 import { loggedDays, severityPoints } from '@/lib/symptoms/days';
 import { periodBefore, severityFigures } from '@/lib/symptoms/figures';
 import { overlayMarks } from '@/lib/symptoms/overlays';
@@ -9,11 +10,12 @@ import { useRecords } from './useRecords';
 /** The records behind a chart of `range`, each null while it loads. */
 export function useChartRecords(range) {
 	const bothPeriods = { from: periodBefore(range).from, to: range.to };
+	const medicines = useRecords('medicines');
 	return {
 		logs: useRecords('symptomLogs', bothPeriods),
 		clearDays: useRecords('clearDays', bothPeriods),
-		doses: useRecords('doseEvents', range),
-		medicines: useRecords('medicines'),
+		doses: useRecords('doseEvents', daysOfFirstDoses(medicines, range)),
+		medicines,
 		episodes: useRecords('episodes'),
 	};
 }

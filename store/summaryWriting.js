@@ -1,4 +1,5 @@
 import { COLLECTIONS } from '@/constants/collections';
+import { daysOfFirstDoses } from '@/lib/medicines/planChanges';
 import { summaryFacts } from '@/lib/summary/facts';
 import { withNotes } from '@/lib/summary/notes';
 import { buildPrompt, NOTE_CHARACTERS } from '@/lib/summary/prompt';
@@ -17,6 +18,7 @@ const readSources = (range) =>
 	transact(async ({ read, now }) => {
 		const records = { range, now: now.getTime(), profile: getProfile() };
 		for (const collection of SOURCES) records[collection] = await read(collection, range);
+		records.firstDoses = await read('doseEvents', daysOfFirstDoses(records.medicines, range));
 		return records;
 	});
 

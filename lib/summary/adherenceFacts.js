@@ -11,9 +11,9 @@ function countsText(doses, now, t) {
 	return t(key, counts);
 }
 
-function medicineFact(medicine, doses, { range, now }, { t, format }) {
+function medicineFact(medicine, doses, { range, now, firstDoses }, { t, format }) {
 	const asNeeded = doses.filter((dose) => !isScheduled(dose) && dose.status === 'taken').length;
-	const changes = planChanges(medicine, doses)
+	const changes = planChanges(medicine, firstDoses)
 		.filter(({ day }) => day >= range.from && day <= range.to)
 		.map(({ day, kind, dose }) => {
 			const change = t(`summary.facts.plan.${kind}`, { day: format.day(day) });

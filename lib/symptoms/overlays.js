@@ -16,7 +16,7 @@ export function overlayMarks({ days, doses, medicines, episodes }, range, now) {
 			.filter(({ triggerIds }) => triggerIds.size > 0)
 			.map(({ day, triggerIds }) => ({ day, triggerIds: [...triggerIds] })),
 		missed: doses
-			.filter((dose) => isMissed(dose, now))
+			.filter((dose) => isMissed(dose, now) && touches(dose, range))
 			.map(({ day, medicineId }) => ({ day, name: medicinesById.get(medicineId)?.name })),
 		changes: medicines
 			.flatMap((medicine) =>
