@@ -94,5 +94,7 @@ export const doseEventSchema = record({
 	offered: optional(flag),
 	/** The place in the plan that a moved dose fills. */
 	movedFrom: optional(place),
+	/** When a dose that was taken early had been due. */
+	earlyFor: optional(place),
 	...doseNoteFields,
 });

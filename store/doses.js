@@ -1,16 +1,16 @@
-import { dayOf, timeOf } from '@/lib/days';
+import { dayOf } from '@/lib/days';
 import { groupInto, indexById, sortedBy } from '@/lib/lists';
 import { seenGaps } from '@/lib/medicines/catchUp';
 import {
 	isAnswered,
 	isScheduled,
-	pendingAt,
 	placeOf,
 	plannedLocally,
 	realDayOf,
 	withAnswer,
 	withStatusAt,
 } from '@/lib/medicines/doseStatus';
+import { movedTo, putBackUnlessAnswered, takenEarly } from '@/lib/medicines/movedDose';
 import { recount } from '@/lib/medicines/recount';
 import { nearestStep, stepBehind } from '@/lib/medicines/steps';
 import { useClock } from './clock';
@@ -101,16 +101,18 @@ function changeDoses(doses, change, { bringsBack = false } = {}) {
 
 /**
  * Answers doses as `taken`, `skipped` or `missed`, and leaves any that has an answer.
- * With `onTime`, they were taken when planned and not just now.
+ * Those in `onTime` were taken when planned and not just now.
  */
-export const answerDoses = (doses, status, { onTime = false } = {}) =>
-	changeDoses(doses, (dose, now) => {
+export function answerDoses(doses, status, { onTime = [] } = {}) {
+	const onTimeById = indexById(onTime);
+	return changeDoses(doses, (dose, now) => {
 		const when =
-			onTime && status === 'taken'
+			status === 'taken' && onTimeById.has(dose.id)
 				? { at: dose.scheduledAt, local: plannedLocally(dose) }
 				: { at: now };
 		return !isAnswered(dose) && withAnswer(dose, { status, ...when });
 	});
+}
 
 /** Puts doses back as one of the other actions found them. */
 export function restoreDoses(earlier) {
@@ -122,27 +124,16 @@ export function restoreDoses(earlier) {
 export const correctDose = (dose, answer) =>
 	changeDoses([dose], (stored, now) =>
 		// The upkeep reads only the latest doses, so it would leave an older one pending.
-		withStatusAt(withAnswer(stored, { at: now, ...answer }), now),
+		withStatusAt(putBackUnlessAnswered(withAnswer(stored, { at: now, ...answer })), now),
 	);
 
 export const setDoseSite = (dose, site) => changeDoses([dose], (stored) => ({ ...stored, site }));
 
-const movedTo = (dose, place) => ({
-	...pendingAt(dose, place),
-	offered: undefined,
-	movedFrom: placeOf(dose),
-});
-
-/** Gives an unanswered dose another day and time. It keeps its place in the plan. */
 export const moveDose = (dose, place) =>
 	changeDoses([dose], (stored) => !isAnswered(stored) && movedTo(stored, place));
 
-/** Moves a later day's dose to now, and records it as taken. */
 export const takeEarly = (dose) =>
-	changeDoses([dose], (stored, now) => {
-		const moved = movedTo(stored, { day: dayOf(now), slot: timeOf(now) });
-		return !isAnswered(stored) && withAnswer(moved, { status: 'taken', at: now });
-	});
+	changeDoses([dose], (stored, now) => !isAnswered(stored) && takenEarly(stored, now));
 
 /** Records an as-needed dose, taken now unless `answer` has an `at`. Resolves with it. */
 export const logAsNeededDose = (medicine, answer) =>

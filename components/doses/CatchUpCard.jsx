@@ -35,7 +35,7 @@ export function CatchUpCard({ gap, onReview }) {
 			t(`doses.catchUp.${status}`, { count }),
 			status === 'taken' ? exception : advice,
 		];
-		return answerAndReport(doses, status, result.filter(Boolean).join(' '), { onTime: true });
+		return answerAndReport(doses, status, result.filter(Boolean).join(' '), { onTime: doses });
 	}
 
 	const choices = [

@@ -23,7 +23,7 @@ function GapDay({ day, entries }) {
 			doses,
 			status,
 			t('common.labelled', { label: t(`doses.status.${status}`), value }),
-			{ onTime: true },
+			{ onTime: doses },
 		);
 
 	return (

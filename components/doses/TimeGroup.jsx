@@ -52,7 +52,7 @@ function useAnswering(phase, onHold) {
 		if (isEarly && !(await confirmEarly(doses[0], names, wording))) return false;
 		onHold(chosen);
 		const text = t('common.labelled', { label: t(`doses.status.${status}`), value: names });
-		await answerAndReport(doses, status, text, { onTime: phase === 'question' });
+		await answerAndReport(doses, status, text, { onTime: phase === 'question' ? doses : [] });
 	};
 }
 

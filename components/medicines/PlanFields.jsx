@@ -7,6 +7,7 @@ import { Heading } from '@/components/ui/text';
 import { useWording } from '@/hooks/useWording';
 import { shiftDay } from '@/lib/days';
 import { endOfStep } from '@/lib/medicines/formValues';
+import { isInterval } from '@/lib/medicines/steps';
 import { StepFields } from './StepFields';
 
 /** The plan's steps. A plan with one step does not speak of steps at all. */
@@ -28,6 +29,8 @@ export function PlanFields({ startAfter, canAddStep }) {
 		const steps = getValues('steps');
 		const { endDate } = steps[index];
 		if (!newEnd || !endDate || !steps[index + 1]) return;
+		// The doses before may have been taken out to make a pause, which must not close up.
+		if (isInterval(steps[index]) && newEnd < endDate) return;
 		const after = (day) => startAfter(steps.slice(0, index + 1), day);
 		if ([shiftDay(endDate, 1), after(endDate)].includes(steps[index + 1].startDate))
 			setValue(`steps.${index + 1}.startDate`, after(newEnd));

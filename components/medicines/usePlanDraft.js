@@ -1,8 +1,9 @@
 import { useNow } from '@/hooks/useClock';
 import { useWording } from '@/hooks/useWording';
 import { shiftDay } from '@/lib/days';
+import { isAnswered } from '@/lib/medicines/doseStatus';
 import { newMedicine, planEdit } from '@/lib/medicines/revisePlan';
-import { planSlots } from '@/lib/medicines/slots';
+import { planSlots, slotFinder } from '@/lib/medicines/slots';
 import { planFormSchema } from '@/schemas/medicineForms';
 
 /** What the form's `entered` steps would do if saved now. `doses` are the latest scheduled. */
@@ -28,8 +29,11 @@ export function usePlanDraft(medicine, doses) {
 	function startAfter(entered, endDate) {
 		const dayAfter = shiftDay(endDate, 1);
 		const endless = draftOf([...entered.slice(0, -1), { ...entered.at(-1), endDate: null }]);
-		const [next] = endless ? planSlots(endless.edited, dayAfter, endless.kept, now) : [];
-		return next?.day ?? dayAfter;
+		if (!endless) return dayAfter;
+		const isDone = slotFinder(endless.kept.filter(isAnswered));
+		for (const place of planSlots(endless.edited, dayAfter, endless.kept, now))
+			if (!isDone(place)) return place.day;
+		return dayAfter;
 	}
 
 	return { draftOf, startAfter };

@@ -1,7 +1,7 @@
 import { daysBetween, shiftDay, shiftDayByMonths, weekdayOf } from '@/lib/days';
 import { sortedBy } from '@/lib/lists';
 import { dueTime, isAhead, placeOf, realDayOf } from './doseStatus';
-import { anchorOf, endsBefore, isAsNeeded, isInterval, stepsOf } from './steps';
+import { anchorOf, daysApart, endsBefore, isAsNeeded, isInterval, stepsOf } from './steps';
 
 export const afterIntervals = ({ intervalDays, intervalMonths }, day, count) =>
 	intervalMonths
@@ -21,7 +21,13 @@ function* daysFromAnchor(step, from) {
 	for (let count = passed; ; count++) yield afterIntervals(step, anchorOf(step), count);
 }
 
-function* daysFromLastDose(step, doses, now) {
+/** Whether a dose has slipped to within half an interval of the `next` step's first. */
+const crowds = (day, step, next) =>
+	isInterval(next) &&
+	!next.anchorDate &&
+	daysBetween(day, next.startDate) < Math.min(daysApart(step), daysApart(next)) / 2;
+
+function* daysFromLastDose(step, next, doses, now) {
 	const own = sortedBy(
 		doses.filter(
 			(dose) => placeOf(dose).day >= anchorOf(step) && !endsBefore(step, placeOf(dose).day),
@@ -38,17 +44,18 @@ function* daysFromLastDose(step, doses, now) {
 	let day = last ? realDayOf(last) : anchorOf(step);
 	for (;;) {
 		day = afterIntervals(step, day, 1);
+		if (crowds(day, step, next)) return;
 		if (!last || day > last.day) yield day;
 	}
 }
 
-/** A step's dose days, without end. An imported step that lacks what it needs has none. */
-function daysOf(step, from, doses, now) {
+/** A step's dose days, beyond its end. An imported step that lacks what it needs has none. */
+function daysOf(step, next, from, doses, now) {
 	if (isAsNeeded(step) || !step.times.length) return [];
 	if (step.scheduleType === 'weekdays' && !step.weekdays.length) return [];
 	if (!isInterval(step)) return calendarDays(step, from);
 	if (!step.intervalDays && !step.intervalMonths) return [];
-	return step.fromLastDose ? daysFromLastDose(step, doses, now) : daysFromAnchor(step, from);
+	return step.fromLastDose ? daysFromLastDose(step, next, doses, now) : daysFromAnchor(step, from);
 }
 
 /**
@@ -56,10 +63,11 @@ function daysOf(step, from, doses, now) {
  * `doses` are the medicine's latest scheduled ones, for steps that count from the last dose.
  */
 export function* planSlots(medicine, from, doses = [], now = 0) {
-	for (const step of stepsOf(medicine)) {
+	const steps = stepsOf(medicine);
+	for (const [index, step] of steps.entries()) {
 		if (endsBefore(step, from)) continue;
 		const first = from > step.startDate ? from : step.startDate;
-		for (const day of daysOf(step, first, doses, now)) {
+		for (const day of daysOf(step, steps[index + 1], first, doses, now)) {
 			if (endsBefore(step, day)) break;
 			if (day >= first) for (const slot of step.times) yield { day, slot, step };
 		}

@@ -16,7 +16,7 @@ export const subjectDoses = (subject, doses) =>
 /**
  * How a reminder's `covered` doses stand. It `isOutdated` once they are gone, or missed and left
  * behind by Today: it then reads just like the next one, and its Taken could leave that dose due.
- * `onTime` says that Today only asks about them, and so would record them at their planned time.
+ * `onTime` are those that Today only asks about, and so would record at their planned time.
  */
 export function standingOf(covered, { medicines, doses, snoozes = {} }, now) {
 	const phases = new Map(agendaOf(medicines, doses, now).map(({ dose, phase }) => [dose, phase]));
@@ -28,6 +28,6 @@ export function standingOf(covered, { medicines, doses, snoozes = {} }, now) {
 		hasJustRung(dose);
 	return {
 		isOutdated: !covered.length || !covered.every(isCurrent),
-		onTime: covered.every((dose) => phases.get(dose) === 'question'),
+		onTime: covered.filter((dose) => phases.get(dose) === 'question'),
 	};
 }

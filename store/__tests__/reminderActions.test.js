@@ -99,10 +99,15 @@ test('the last reminder, pressed too late, still adds more', async () => {
 });
 
 test('past halfway to the next dose, Taken records the planned time, as Today does', async () => {
-	const reminder = await reminderFor([medicine('Baclofen', { times: ['08:00', '20:00'] })]);
+	const medicines = [medicine('Baclofen', { times: ['08:00', '20:00'] }), medicine('Vitamin')];
+	const reminder = await reminderFor(medicines, { namesInReminders: true });
 	await notifications.advanceTo('2027-02-10T19:55');
 	await notifications.press(reminder, 'taken');
-	expect((await storedDoses())[0]).toMatchObject({ status: 'taken', takenTime: '08:00' });
+	const taken = (await storedDoses()).filter(({ status }) => status === 'taken');
+	expect(taken.map((dose) => `${dose.medicineId} ${dose.takenTime}`).sort()).toEqual([
+		'Baclofen 08:00',
+		'Vitamin 19:55',
+	]);
 });
 
 test('after travel west, a dose that is still due there can be answered', async () => {

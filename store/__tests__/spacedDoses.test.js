@@ -4,10 +4,10 @@ import fc from 'fast-check';
 import { dayOf, daysBetween, HOUR_MS, localDate, shiftDay } from '@/lib/days';
 import { agendaOf, canBeMoved } from '@/lib/medicines/agenda';
 import { isAhead, isAnswered, placeOf } from '@/lib/medicines/doseStatus';
-import { moveLimits } from '@/lib/medicines/moves';
+import { canBeTakenEarly, moveLimits } from '@/lib/medicines/moves';
 import { newInterval } from '@/lib/medicines/newInterval';
 import { editableSteps, planEdit } from '@/lib/medicines/revisePlan';
-import { nextDose, previewDoses } from '@/lib/medicines/upcoming';
+import { doseToTake, nextDose, previewDoses } from '@/lib/medicines/upcoming';
 import { disk } from '@/testing/asyncStorage';
 import {
 	addPlan,
@@ -21,7 +21,14 @@ import {
 	storedDoses,
 } from '@/testing/medicines';
 import { closeData, readRecords } from '../data';
-import { answerDoses, correctDose, moveDose, refreshDoses, restoreDoses } from '../doses';
+import {
+	answerDoses,
+	correctDose,
+	moveDose,
+	refreshDoses,
+	restoreDoses,
+	takeEarly,
+} from '../doses';
 import { editMedicine, resumeMedicine, stopMedicine } from '../medicines';
 
 const move = async (from, day) => moveDose((await dosesOn(from))[0], { day, slot: '10:00' });
@@ -215,6 +222,37 @@ describe('counted from the last dose', () => {
 	});
 });
 
+test.each([
+	[false, '2027-03-01'],
+	[true, '2027-03-01'],
+	[true, '2027-03-03'],
+])(
+	'a dose that was not taken early after all is due as before (%s, %s)',
+	async (fromLastDose, day) => {
+		await addPlan(everyDays(28, { fromLastDose }));
+		await answerAt('2027-02-01T08:00');
+		if (day !== '2027-03-01') await move('2027-03-01', day);
+		await openAt('2027-02-20T09:00');
+		const [dose] = await dosesOn(day);
+		await takeEarly(dose);
+		await openAt('2027-02-22T09:00');
+		await correctDose((await dosesOn('2027-02-20'))[0], { status: 'pending' });
+		expect(await storedDoses({ from: '2027-02-02', to: '2027-03-28' })).toEqual([
+			{ ...dose, updatedAt: expect.any(String) },
+		]);
+	},
+);
+
+test('an early dose makes no room for another just before the next step', async () => {
+	const from = (startDate) => everyDays(14, { startDate, fromLastDose: true });
+	await addPlan(from('2027-02-01'), from('2027-02-15'), from('2027-03-01'));
+	await answerAt('2027-02-01T08:00');
+	await openAt('2027-02-14T09:00');
+	await takeEarly((await dosesOn('2027-02-15'))[0]);
+	await openAt('2027-02-28T09:00');
+	expect(await storedDays()).toEqual(['2027-02-01', '2027-02-14', '2027-03-01']);
+});
+
 test('an overdue dose outlasts a change to counting from the last, and a correction', async () => {
 	await addPlan(everyDays(14));
 	await openAt('2027-02-17T07:00');
@@ -301,6 +339,11 @@ describe('any spaced-out plan, whatever its user does', () => {
 				slot: '23:59',
 			});
 		},
+		early({ medicine, doses, now }) {
+			const { dose } = doseToTake(medicine, doses, now);
+			const isMovable = dose && canBeMoved(medicine, dose, doses, dayOf(now));
+			return isMovable && canBeTakenEarly(medicine, dose, doses, now) && takeEarly(dose);
+		},
 		async edit({ medicine, doses, now }, number) {
 			const changes = [
 				{},
@@ -333,7 +376,7 @@ describe('any spaced-out plan, whatever its user does', () => {
 			now,
 			open: agenda.map(({ dose }) => dose).filter((dose) => !isAnswered(dose)),
 			dueCount: agenda.filter(({ phase }) => phase.endsWith('due')).length,
-			moved: doses.filter((dose) => dose.movedFrom).map((dose) => dose.movedFrom),
+			moved: doses.filter((dose) => dose.movedFrom && !dose.earlyFor).map((dose) => dose.movedFrom),
 			upToNext: [...doses.filter((dose) => !isAhead(dose, now)), nextDose(doses, now)].map(summary),
 		};
 	}
@@ -357,7 +400,8 @@ describe('any spaced-out plan, whatever its user does', () => {
 				for (const places of [after.doses, after.doses.map(placeOf)])
 					expect(new Set(places.map(({ day }) => day)).size).toBe(places.length);
 				expect(after.dueCount).toBeLessThanOrEqual(1);
-				if (name !== 'edit') expect(after.moved).toEqual(expect.arrayContaining(before.moved));
+				if (!['edit', 'early'].includes(name))
+					expect(after.moved).toEqual(expect.arrayContaining(before.moved));
 				if (!after.medicine.endDate) expect(nextDose(after.doses, after.now)).toBeDefined();
 
 				const isUndone = undoes && Array.isArray(earlier);

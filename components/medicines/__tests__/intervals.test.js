@@ -1,5 +1,5 @@
-import { launchApp, press, relaunchApp, shown, type } from '@/testing/app';
-import { everyDays, medicineRecord, storedDays } from '@/testing/medicines';
+import { button, launchApp, press, relaunchApp, shown, type } from '@/testing/app';
+import { everyDays, everyMonths, medicineRecord, storedDays } from '@/testing/medicines';
 
 /** Opens the form at `now`, for a plan of every 42 days whose dose of 10 February was taken. */
 async function editAt(now, plan) {
@@ -70,6 +70,28 @@ test.each([
 		shown('5 May at 08:00 · 10 mg');
 	},
 );
+
+test('ending loading doses sooner does not bring the next step forward', async () => {
+	const steps = [
+		everyDays(7, { startDate: '2027-02-10', endDate: '2027-03-09' }),
+		everyMonths(1, { startDate: '2027-03-10' }),
+	];
+	await launchApp({
+		url: '/medicines/baclofen',
+		records: { medicines: [medicineRecord({ steps })] },
+	});
+	for (const name of ['Edit', /^End date.*9 Mar/, 'Previous month', / 24 February/, 'Save'])
+		await press(name);
+	await relaunchApp({ now: '2027-02-25T09:00' });
+	expect(await storedDays({ from: '2027-02-24' })).toEqual(['2027-02-24', '2027-03-10']);
+});
+
+test('an added step does not start on the day of a dose that was taken early', async () => {
+	await editAt('2027-03-20T09:00');
+	for (const name of ['Close', 'Taken early', 'Yes, taken early', 'Edit']) await press(name);
+	for (const name of ['Dose changes and instructions', 'Then change to…']) await press(name);
+	expect(button(/^Start date.*5 May/)).toBeOnTheScreen();
+});
 
 test('the form says that an edit which starts today adds no dose to it', async () => {
 	await editAt('2027-03-12T07:00');
