@@ -59,5 +59,6 @@ export function excerpt(text, words = []) {
 	const nextWord = line.indexOf(' ', matchStart - LEAD_IN) + 1 || matchStart;
 	const start = matchStart <= LEAD_IN ? 0 : Math.min(nextWord, matchStart);
 	const end = line.indexOf(' ', Math.max(start + LENGTH, matchEnd));
-	return `${start > 0 ? '…' : ''}${end < 0 ? line.slice(start) : `${line.slice(start, end)}…`}`;
+	const shown = end < 0 ? line.slice(start) : line.slice(start, end).replace(/[.,…]*$/, '…');
+	return start > 0 ? `…${shown}` : shown;
 }

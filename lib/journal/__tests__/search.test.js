@@ -63,6 +63,10 @@ describe('excerpts', () => {
 		expect(excerpt(' One\n\ntwo ')).toBe('One two');
 	});
 
+	test('end in one ellipsis when they are cut after a full stop', () => {
+		expect(excerpt('Rested. '.repeat(30))).toMatch(/ Rested…$/);
+	});
+
 	test('start at the match when no space comes before it', () => {
 		expect(excerpt(`${'疲'.repeat(200)}熱`, ['熱'])).toBe('…熱');
 	});
