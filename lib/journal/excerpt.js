@@ -3,6 +3,8 @@ import { fold } from '@/lib/text';
 
 const LEAD_IN = 30;
 const LENGTH = 110;
+// Bounded, since a held key can type a run of dots that an open pattern takes seconds over.
+const LAST_STOPS = /[.,…]{0,3}$/;
 
 /** For each position in the folded text, and its end, the position in `text` that it came from. */
 function originsOf(text) {
@@ -59,6 +61,6 @@ export function excerpt(text, words = []) {
 	const nextWord = line.indexOf(' ', matchStart - LEAD_IN) + 1 || matchStart;
 	const start = matchStart <= LEAD_IN ? 0 : Math.min(nextWord, matchStart);
 	const end = line.indexOf(' ', Math.max(start + LENGTH, matchEnd));
-	const shown = end < 0 ? line.slice(start) : line.slice(start, end).replace(/[.,…]*$/, '…');
+	const shown = end < 0 ? line.slice(start) : line.slice(start, end).replace(LAST_STOPS, '…');
 	return start > 0 ? `…${shown}` : shown;
 }

@@ -67,6 +67,10 @@ describe('excerpts', () => {
 		expect(excerpt('Rested. '.repeat(30))).toMatch(/ Rested…$/);
 	});
 
+	test('give up at most three dots of a run to the ellipsis', () => {
+		expect(excerpt(`${'.'.repeat(200)} more`)).toBe(`${'.'.repeat(197)}…`);
+	});
+
 	test('start at the match when no space comes before it', () => {
 		expect(excerpt(`${'疲'.repeat(200)}熱`, ['熱'])).toBe('…熱');
 	});
