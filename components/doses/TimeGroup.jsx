@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useWording } from '@/hooks/useWording';
 import { cn } from '@/lib/cn';
 import { capitalised } from '@/lib/format';
+import { isToTakeNow } from '@/lib/medicines/agenda';
 import { isAnswered, slotOf } from '@/lib/medicines/doseStatus';
 import { whenText } from '@/lib/medicines/wording';
 import { confirm } from '@/store/overlays';
@@ -63,7 +64,7 @@ export function TimeGroup({ group, onHold, onOpen }) {
 	const { phase, entries } = group;
 	const open = entries.filter(({ dose }) => !isAnswered(dose));
 	const isSeveral = entries.length > 1 && phase !== 'answered';
-	const isLeading = phase === 'due' || phase === 'overdue';
+	const isLeading = isToTakeNow(group);
 	const { icon, tone } = LOOKS[open.length ? phase : 'answered'];
 	const answer = useAnswering(phase, onHold);
 

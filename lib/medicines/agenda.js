@@ -53,6 +53,8 @@ const canWait = (medicine, dose) =>
 export const canBeMoved = (medicine, dose, doses, today) =>
 	canWait(medicine, dose) && !doses.some(({ day }) => day > dose.day && day <= today);
 
+export const isToTakeNow = ({ phase }) => phase === 'due' || phase === 'overdue';
+
 /** An unanswered dose's phase, or null if Today does not show it. */
 function phaseOf(medicine, [previous, dose, next], now, today) {
 	const at = dueTime(dose);

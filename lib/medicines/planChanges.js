@@ -40,8 +40,8 @@ export function planChanges(medicine, doses) {
 		const { firstDay, dose } = step;
 		const change = (kind, day) => ({ day: day > firstDay ? day : firstDay, kind, dose });
 		const changes = [];
-		if (!previous || isBreakBetween(previous, step)) changes.push(change('start'));
-		else if (!isSameRegimen(previous, step)) changes.push(change('change'));
+		if (!previous || isBreakBetween(previous, step)) changes.push(change('start', firstDay));
+		else if (!isSameRegimen(previous, step)) changes.push(change('change', firstDay));
 
 		const [lastDay] = [step.endDate, stoppedOn].filter(Boolean).sort();
 		if (next ? isBreakBetween(step, next) : lastDay) changes.push(change('stop', lastDay));

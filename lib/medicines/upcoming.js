@@ -1,6 +1,6 @@
 import { dayOf, HOUR_MS } from '@/lib/days';
 import { indexById, sortedBy } from '@/lib/lists';
-import { agendaOf, takenDoses } from './agenda';
+import { agendaOf, isToTakeNow, takenDoses } from './agenda';
 import { todayAfterEdit } from './changeDay';
 import { dueTime, isAhead, placeOf, takenAt } from './doseStatus';
 import { newDose, plannedAmount } from './reconcile';
@@ -17,9 +17,7 @@ export const nextDose = (doses, now) =>
 
 /** The `{ dose, phase }` to take next: one that is `due` or `overdue`, or else the `nextDose`. */
 export const doseToTake = (medicine, doses, now) =>
-	agendaOf([medicine], doses, now).find(({ phase }) => phase === 'due' || phase === 'overdue') ?? {
-		dose: nextDose(doses, now),
-	};
+	agendaOf([medicine], doses, now).find(isToTakeNow) ?? { dose: nextDose(doses, now) };
 
 /** The next three doses that a new or edited medicine will have, given its scheduled `doses`. */
 export function previewDoses(medicine, doses, now) {
